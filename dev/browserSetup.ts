@@ -1,0 +1,42 @@
+import { Figtree_400Regular } from "@expo-google-fonts/figtree/400Regular"
+import { Figtree_500Medium } from "@expo-google-fonts/figtree/500Medium"
+import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold"
+import { Figtree_700Bold } from "@expo-google-fonts/figtree/700Bold"
+import { Figtree_800ExtraBold } from "@expo-google-fonts/figtree/800ExtraBold"
+import { Asset } from "expo-asset"
+import { TextInput } from "react-native"
+
+const FIGTREE_FILES_BY_WEIGHT = {
+  400: Figtree_400Regular,
+  500: Figtree_500Medium,
+  600: Figtree_600SemiBold,
+  700: Figtree_700Bold,
+  800: Figtree_800ExtraBold,
+}
+
+/** Registers one family with five weights, as the native builds embed it. */
+function registerFigtree() {
+  for (const [weight, file] of Object.entries(FIGTREE_FILES_BY_WEIGHT)) {
+    const fontFace = new FontFace("Figtree", `url("${Asset.fromModule(file).uri}")`, { weight })
+    document.fonts.add(fontFace)
+    void fontFace.load()
+  }
+}
+
+/** A phone draws no outline around a focused text input. */
+function removeTextInputOutline() {
+  const style = document.createElement("style")
+  style.textContent = "input:focus, textarea:focus { outline: none; }"
+  document.head.append(style)
+}
+
+/** BottomSheetTextInput calls this on blur. react-native-web only has its deprecated predecessor. */
+function defineCurrentlyFocusedInput() {
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+  })
+}
+
+registerFigtree()
+removeTextInputOutline()
+defineCurrentlyFocusedInput()
