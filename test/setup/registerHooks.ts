@@ -1,0 +1,39 @@
+import { format } from "node:util"
+
+import { resetAllStores } from "./resetAllStores"
+
+const IGNORED_WARNINGS = [
+  // Bottom Sheet passes dependency arrays to Reanimated's hooks, for the web.
+  "Dependencies should only be used on the web",
+  // The test renderer has no native view tags.
+  "Couldn't find the scrollable node handle id",
+  // Stylesheets are not compiled under Jest, so useCSSVariable returns undefined.
+  "We couldn't find your variable",
+]
+
+const printWarning = console.warn
+
+console.warn = (...args: unknown[]) => {
+  const message = format(...args)
+  if (!IGNORED_WARNINGS.some(warning => message.includes(warning))) printWarning(...args)
+}
+
+const consoleErrors: Error[] = []
+
+// Throwing here would let the caller's `catch` hide the error, so the test fails afterwards.
+// A test that expects an error replaces this with `jest.spyOn(console, "error")`.
+function recordConsoleError(...args: unknown[]) {
+  consoleErrors.push(new Error(`Unexpected console.error: ${format(...args)}`))
+}
+
+beforeEach(() => {
+  console.error = recordConsoleError
+})
+
+// Jest runs these after the hooks of a test file, so Testing Library has already unmounted.
+afterEach(resetAllStores)
+
+afterEach(() => {
+  const [firstError] = consoleErrors.splice(0)
+  if (firstError) throw firstError
+})
