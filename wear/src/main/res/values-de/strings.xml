@@ -1,0 +1,35 @@
+<resources>
+  <string name="badge_hello">HALLO</string>
+  <string name="badge_my_name_is">ich heiße</string>
+  <string name="add_someone">Person hinzufügen</string>
+  <string name="name">Name</string>
+  <string name="name_prompt">Namen sagen oder schreiben</string>
+  <string name="name_required">Der Name fehlt</string>
+  <string name="name_too_long">Höchstens 80 Zeichen</string>
+  <string name="save">Speichern</string>
+  <string name="save_failed">Speichern fehlgeschlagen. Gib Speicher auf der Uhr frei und versuch es noch einmal.</string>
+  <string name="allow_location">Ort merken</string>
+  <string name="locating">Ort wird gesucht…</string>
+  <string name="location_found">Ort gefunden</string>
+  <string name="no_location">Kein Ort</string>
+  <string name="location_denied">Erlaube den Standort in den Einstellungen der Uhr, um den Ort zu merken.</string>
+  <string name="search">Suchen</string>
+  <string name="clear_search">„%1$s“ löschen</string>
+  <string name="no_match_title">Niemand gefunden</string>
+  <string name="no_match_body">Die Uhr zeigt die neuesten Personen. Alle findest du auf dem Handy.</string>
+  <string name="empty_title">Jemanden kennengelernt?</string>
+  <string name="empty_body">Tippe auf das Namensschild.</string>
+  <string name="not_synced_title">Noch nicht synchronisiert</string>
+  <string name="not_synced_body">Öffne Namepeg auf dem Handy, um deine Personen hier zu sehen.</string>
+  <string name="hidden_title">Deine Liste ist privat</string>
+  <string name="hidden_body">Die App-Sperre ist an. Du kannst die Liste auf dem Handy in den Namepeg-Einstellungen erlauben.</string>
+  <string name="limit_title">Auf dem Handy freischalten</string>
+  <string name="limit_body">Deine drei Gratis-Plätze sind belegt.</string>
+  <string name="free_slots">Gratis-Plätze übrig: %1$d</string>
+  <string name="memory_hook">Eselsbrücke</string>
+  <string name="waiting_to_sync">Wartet auf Abgleich</string>
+  <string name="waiting_queued">Auf der Uhr gespeichert. Der Abgleich folgt, sobald dein Handy in der Nähe ist.</string>
+  <string name="waiting_sent">Gesendet. Öffne zum Abschließen Namepeg auf dem Handy.</string>
+  <string name="missing_title">Nicht mehr auf der Uhr</string>
+  <string name="missing_body">Die Liste wurde auf dem Handy geändert.</string>
+</resources>

@@ -1,0 +1,35 @@
+<resources>
+  <string name="badge_hello">HOLA</string>
+  <string name="badge_my_name_is">me llamo</string>
+  <string name="add_someone">Añadir a alguien</string>
+  <string name="name">Nombre</string>
+  <string name="name_prompt">Di o escribe un nombre</string>
+  <string name="name_required">El nombre es obligatorio</string>
+  <string name="name_too_long">Usa 80 caracteres como máximo</string>
+  <string name="save">Guardar</string>
+  <string name="save_failed">No se pudo guardar. Libera espacio en el reloj y vuelve a intentarlo.</string>
+  <string name="allow_location">Guardar el lugar</string>
+  <string name="locating">Buscando ubicación…</string>
+  <string name="location_found">Ubicación fijada</string>
+  <string name="no_location">Sin ubicación</string>
+  <string name="location_denied">Para guardar el lugar, permite la ubicación en los ajustes del reloj.</string>
+  <string name="search">Buscar</string>
+  <string name="clear_search">Borrar «%1$s»</string>
+  <string name="no_match_title">Sin resultados</string>
+  <string name="no_match_body">El reloj muestra a las personas recientes. Busca a las demás en el teléfono.</string>
+  <string name="empty_title">¿Has conocido a alguien?</string>
+  <string name="empty_body">Toca la etiqueta para añadir su nombre.</string>
+  <string name="not_synced_title">Aún sin sincronizar</string>
+  <string name="not_synced_body">Abre Namepeg en el teléfono para ver aquí a tus personas.</string>
+  <string name="hidden_title">Tu lista es privada</string>
+  <string name="hidden_body">El bloqueo está activado. Puedes permitir la lista en los ajustes de Namepeg del teléfono.</string>
+  <string name="limit_title">Desbloquea en el teléfono</string>
+  <string name="limit_body">Ya has añadido tus tres personas gratis.</string>
+  <string name="free_slots">Plazas gratis restantes: %1$d</string>
+  <string name="memory_hook">Truco de memoria</string>
+  <string name="waiting_to_sync">Sin sincronizar</string>
+  <string name="waiting_queued">Guardado en el reloj. Se sincronizará cuando el teléfono esté cerca.</string>
+  <string name="waiting_sent">Enviado. Abre Namepeg en el teléfono para terminar.</string>
+  <string name="missing_title">Ya no está en el reloj</string>
+  <string name="missing_body">La lista ha cambiado en el teléfono.</string>
+</resources>

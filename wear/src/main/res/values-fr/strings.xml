@@ -1,0 +1,35 @@
+<resources>
+  <string name="badge_hello">BONJOUR</string>
+  <string name="badge_my_name_is">je m’appelle</string>
+  <string name="add_someone">Ajouter quelqu’un</string>
+  <string name="name">Nom</string>
+  <string name="name_prompt">Dites ou écrivez un nom</string>
+  <string name="name_required">Le nom est obligatoire</string>
+  <string name="name_too_long">80 caractères au maximum</string>
+  <string name="save">Enregistrer</string>
+  <string name="save_failed">Échec de l’enregistrement. Libérez de l’espace sur la montre et réessayez.</string>
+  <string name="allow_location">Noter le lieu</string>
+  <string name="locating">Localisation…</string>
+  <string name="location_found">Lieu trouvé</string>
+  <string name="no_location">Aucun lieu</string>
+  <string name="location_denied">Pour noter le lieu, autorisez la localisation dans les réglages de la montre.</string>
+  <string name="search">Rechercher</string>
+  <string name="clear_search">Effacer « %1$s »</string>
+  <string name="no_match_title">Aucun résultat</string>
+  <string name="no_match_body">La montre affiche les personnes récentes. Cherchez les autres sur le téléphone.</string>
+  <string name="empty_title">Une rencontre ?</string>
+  <string name="empty_body">Touchez le badge pour ajouter son nom.</string>
+  <string name="not_synced_title">Pas encore synchronisé</string>
+  <string name="not_synced_body">Ouvrez Namepeg sur le téléphone pour voir vos personnes ici.</string>
+  <string name="hidden_title">Votre liste est privée</string>
+  <string name="hidden_body">Le verrouillage est activé. Vous pouvez autoriser la liste dans les réglages de Namepeg sur le téléphone.</string>
+  <string name="limit_title">Débloquez sur le téléphone</string>
+  <string name="limit_body">Vos trois places gratuites sont prises.</string>
+  <string name="free_slots">Places gratuites restantes : %1$d</string>
+  <string name="memory_hook">Aide-mémoire</string>
+  <string name="waiting_to_sync">À synchroniser</string>
+  <string name="waiting_queued">Enregistré sur la montre. La synchronisation se fera près du téléphone.</string>
+  <string name="waiting_sent">Envoyé. Ouvrez Namepeg sur le téléphone pour terminer.</string>
+  <string name="missing_title">Plus sur la montre</string>
+  <string name="missing_body">La liste a changé sur le téléphone.</string>
+</resources>
