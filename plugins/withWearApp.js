@@ -1,16 +1,14 @@
-const { withSettingsGradle } = require("expo/config-plugins")
+const fs = require("node:fs/promises")
+const path = require("node:path")
+
+const { withDangerousMod, withSettingsGradle } = require("expo/config-plugins")
 
 const WEAR_PROJECT_LINES = `include ':wear'
 project(':wear').projectDir = new File(rootDir, '../wear')
 `
 
-/**
- * Adds wear/ to the generated Gradle build as `:wear`. The sources stay in place, and
- * wear/build.gradle reads the package name, version and signing key from `:app`.
- *
- * @type {import("expo/config-plugins").ConfigPlugin}
- */
-const withWearApp = config =>
+/** @type {import("expo/config-plugins").ConfigPlugin} */
+const withWearProject = config =>
   withSettingsGradle(config, settingsConfig => {
     const settings = settingsConfig.modResults
     if (settings.language !== "groovy") {
@@ -21,5 +19,35 @@ const withWearApp = config =>
     }
     return settingsConfig
   })
+
+/**
+ * Copies the phone's icon to android/wear-resources, which wear/build.gradle lists as a source.
+ *
+ * @type {import("expo/config-plugins").ConfigPlugin}
+ */
+const withWearIcon = config =>
+  withDangerousMod(config, [
+    "android",
+    async modConfig => {
+      const iconPath = modConfig.android?.adaptiveIcon?.foregroundImage
+      if (!iconPath) throw new Error("withWearApp needs android.adaptiveIcon.foregroundImage")
+      const { projectRoot, platformProjectRoot } = modConfig.modRequest
+      const outputDirectory = path.join(platformProjectRoot, "wear-resources", "drawable-nodpi")
+      await fs.mkdir(outputDirectory, { recursive: true })
+      await fs.copyFile(
+        path.resolve(projectRoot, iconPath),
+        path.join(outputDirectory, "ic_launcher_foreground.png")
+      )
+      return modConfig
+    },
+  ])
+
+/**
+ * Adds wear/ to the generated Gradle build as `:wear`. The sources stay in place, and
+ * wear/build.gradle reads the package name, version and signing key from `:app`.
+ *
+ * @type {import("expo/config-plugins").ConfigPlugin}
+ */
+const withWearApp = config => withWearIcon(withWearProject(config))
 
 module.exports = withWearApp
