@@ -1,0 +1,70 @@
+// Usage: npm run screenshots -- [--name people,quiz] [--width 320,390] [--theme dark]
+//                               [--locale de-DE] [--scale 2] [--sheet]
+// --name keeps the scenes whose name or feature contains one of its values.
+// --sheet also writes one contact sheet per feature.
+import path from "node:path"
+import { parseArgs } from "node:util"
+
+import type { ColorScheme } from "../support/openApp"
+import { loadScenes, type FeatureScene } from "../support/scenes"
+import { captureScene, type CaptureOptions, type Screenshot } from "./captureScene"
+import { writeContactSheet } from "./writeContactSheet"
+
+const { values: flags } = parseArgs({
+  options: {
+    name: { type: "string", default: "" },
+    width: { type: "string", default: "320,390,1024" },
+    theme: { type: "string", default: "light,dark" },
+    locale: { type: "string" },
+    scale: { type: "string", default: "1" },
+    sheet: { type: "boolean", default: false },
+  },
+})
+
+function parseTheme(value: string): ColorScheme {
+  if (value === "light" || value === "dark") return value
+  throw new Error(`--theme must be light or dark, not "${value}".`)
+}
+
+function matchesNameFlag({ name, feature }: FeatureScene): boolean {
+  return flags.name.split(",").some(filter => name.includes(filter) || feature.includes(filter))
+}
+
+/** Reports a failed scene and continues, so that one failure does not hide the other scenes. */
+async function captureScenes(scenes: FeatureScene[], options: CaptureOptions) {
+  const screenshots: Screenshot[] = []
+  for (const scene of scenes) {
+    try {
+      screenshots.push(...(await captureScene(scene, options)))
+      console.log(`Captured ${scene.name}`)
+    } catch (error) {
+      console.error(`Failed to capture ${scene.name}:`, error)
+      process.exitCode = 1
+    }
+  }
+  return screenshots
+}
+
+async function captureAll() {
+  const options: CaptureOptions = {
+    widths: flags.width.split(",").map(Number),
+    themes: flags.theme.split(",").map(parseTheme),
+    locale: flags.locale,
+    scale: Number(flags.scale),
+    outputDirectory: path.resolve(__dirname, "../../screenshots", flags.locale ?? ""),
+  }
+  const scenes = loadScenes().filter(matchesNameFlag)
+  if (scenes.length === 0) throw new Error(`No scene matches --name "${flags.name}".`)
+
+  for (const feature of new Set(scenes.map(scene => scene.feature))) {
+    const featureScenes = scenes.filter(scene => scene.feature === feature)
+    const screenshots = await captureScenes(featureScenes, options)
+    if (flags.sheet && screenshots.length > 0) {
+      const sheetPath = path.join(options.outputDirectory, `${feature}.sheet.png`)
+      await writeContactSheet(screenshots, sheetPath)
+      console.log(`Wrote ${sheetPath}`)
+    }
+  }
+}
+
+void captureAll()

@@ -1,0 +1,40 @@
+import path from "node:path"
+
+import { withApp, type ColorScheme } from "../support/openApp"
+import type { Scene } from "../support/scenes"
+import { waitForStablePage } from "../support/waitForStablePage"
+
+const HEIGHTS_BY_WIDTH: Record<number, number> = { 320: 568, 390: 844, 768: 1024, 1024: 768 }
+const DEFAULT_HEIGHT = 844
+
+export type CaptureOptions = {
+  widths: number[]
+  themes: ColorScheme[]
+  locale?: string
+  scale: number
+  outputDirectory: string
+}
+
+export type Screenshot = { filePath: string; width: number }
+
+/** Runs `scene` once on a phone-sized page, then captures it at each width and theme. */
+export function captureScene(scene: Scene, options: CaptureOptions): Promise<Screenshot[]> {
+  const { widths, themes, locale, scale, outputDirectory } = options
+
+  return withApp({ locale, deviceScaleFactor: scale }, async page => {
+    await scene.run(page)
+
+    const screenshots: Screenshot[] = []
+    for (const width of widths) {
+      await page.setViewportSize({ width, height: HEIGHTS_BY_WIDTH[width] ?? DEFAULT_HEIGHT })
+      for (const theme of themes) {
+        await page.emulateMedia({ colorScheme: theme })
+        await waitForStablePage(page)
+        const filePath = path.join(outputDirectory, `${scene.name}.${width}.${theme}.png`)
+        await page.screenshot({ path: filePath })
+        screenshots.push({ filePath, width })
+      }
+    }
+    return screenshots
+  })
+}
