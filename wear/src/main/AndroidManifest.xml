@@ -30,7 +30,7 @@
       </intent-filter>
       <intent-filter>
         <action android:name="com.google.android.gms.wearable.CAPABILITY_CHANGED" />
-        <data android:host="*" android:path="/namepeg_phone" android:scheme="wear" />
+        <data android:host="*" android:scheme="wear" />
       </intent-filter>
     </service>
   </application>
