@@ -44,6 +44,11 @@ function drawAdaptiveContent(field: FieldColors): string {
   return `<g transform="scale(0.57)">${drawBadgeContent(field)}</g>`
 }
 
+/** watchOS clips an icon to a circle. */
+function drawWatchIcon(): string {
+  return `${drawBackground(BLUE)}<g transform="scale(0.85)">${drawBadgeContent(LIGHT_FIELD)}</g>`
+}
+
 /** Android reads only the alpha channel of a themed icon, so the signature is cut out. */
 function drawMonochromeIcon(): string {
   return `
@@ -66,6 +71,7 @@ export const ARTWORK: Record<string, string> = {
   "icon.png": drawBackground(BLUE) + drawBadgeContent(LIGHT_FIELD),
   "icon-dark.png": drawBadge(BLUE, DARK_FIELD, "translate(0 18) scale(0.88)"),
   "icon-tinted.png": drawBackground(BLACK) + drawBadgeContent({ fill: WHITE, stroke: BLACK }),
+  "icon-watch.png": drawWatchIcon(),
   "adaptive-icon.png": drawAdaptiveContent(LIGHT_FIELD),
   "adaptive-icon-monochrome.png": drawMonochromeIcon(),
   "splash.png": drawSplash(LIGHT_FIELD),
