@@ -7,7 +7,7 @@ const TEST_FILES = ["**/*.test.{js,ts,tsx}"]
 
 // Import directions
 
-const NAVIGATION_API = ["navigation/types.ts", "navigation/navigationRef.ts"]
+const NAVIGATION_API = ["navigation/routes.ts", "navigation/navigationRef.ts"]
 
 /** Lets a directory of src/ import only itself and `allowedPaths` from the rest of src/. */
 function restrictLayer(layer, allowedPaths) {
