@@ -1,0 +1,5 @@
+import type { DevServices } from "../createDevServices"
+
+export function LockControls(_props: { services: DevServices }) {
+  return null
+}

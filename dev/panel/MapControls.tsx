@@ -1,0 +1,5 @@
+import type { DevServices } from "../createDevServices"
+
+export function MapControls(_props: { services: DevServices }) {
+  return null
+}

@@ -1,0 +1,3 @@
+export function BackupSuggestion() {
+  return null
+}

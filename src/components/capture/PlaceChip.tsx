@@ -1,0 +1,43 @@
+import LocateFixed from "lucide-react-native/icons/locate-fixed"
+import MapPin from "lucide-react-native/icons/map-pin"
+import MapPinOff from "lucide-react-native/icons/map-pin-off"
+import Pencil from "lucide-react-native/icons/pencil"
+import { useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { useStore } from "zustand"
+
+import { Chip } from "@/components/ui/Chip"
+import { usePlaceLabel } from "@/hooks/usePlaceLabel"
+import type { CaptureValues } from "@/lib/capture/form"
+import type { PlaceDetection } from "@/lib/places/detectPlace"
+import { applyTypedLabel, hasPin } from "@/lib/places/placeDetails"
+
+export function PlaceChip({
+  detection,
+  onPress,
+}: {
+  detection: PlaceDetection
+  onPress: () => void
+}) {
+  const { t } = useTranslation()
+  const { place: detectedPlace, isLocating } = useStore(detection)
+  const typedLabel = useWatch<CaptureValues, "placeLabel">({ name: "placeLabel" })
+  const place = applyTypedLabel(detectedPlace, typedLabel)
+  const placeLabel = usePlaceLabel(place)
+
+  const isWaiting = isLocating && place.label === null
+  const isKnown = !isWaiting && (place.label !== null || hasPin(place))
+  const label = isWaiting ? t("capture.locating") : placeLabel
+  const unknownIcon = isWaiting ? LocateFixed : MapPinOff
+
+  return (
+    <Chip
+      label={label}
+      accessibilityLabel={t("capture.editPlace", { label })}
+      hue={isKnown ? "teal" : undefined}
+      icon={isKnown ? MapPin : unknownIcon}
+      trailingIcon={Pencil}
+      onPress={onPress}
+    />
+  )
+}

@@ -1,0 +1,74 @@
+import { useRef, useState } from "react"
+import type { UseFormReturn } from "react-hook-form"
+
+import { useRetryAfterUpgrade } from "@/hooks/useRetryAfterUpgrade"
+import { useServices } from "@/hooks/useServices"
+import type { CaptureValues } from "@/lib/capture/form"
+import { saveCapture, saveCaptureAsEncounter } from "@/lib/capture/saveCapture"
+import type { CaptureSession } from "@/lib/capture/session"
+import { selectEntries } from "@/lib/people/entries"
+import { findNamesakes } from "@/lib/people/search"
+import { FreeLimitError } from "@/lib/purchase/freeLimit"
+import { waitForRecords } from "@/lib/records/store"
+import type { Person } from "@/lib/records/types"
+
+import { askAboutNamesakes } from "./askAboutNamesakes"
+
+type SubmitCallbacks = {
+  onSaved: (values: CaptureValues, addsNext: boolean) => void
+  onMetAgain: (person: Person, values: CaptureValues, addsNext: boolean) => void
+}
+
+/** Validates, warns about namesakes, saves, and goes through Upgrade at the free limit. */
+export function useCaptureSubmit(
+  form: UseFormReturn<CaptureValues>,
+  session: CaptureSession,
+  { onSaved, onMetAgain }: SubmitCallbacks
+) {
+  const services = useServices()
+  const [hasFailed, setHasFailed] = useState(false)
+  const isSubmitting = useRef(false)
+  const addsNextAfterUpgrade = useRef(false)
+  const acceptedNamesake = useRef<string>(null)
+  const openUpgrade = useRetryAfterUpgrade(() => submit(addsNextAfterUpgrade.current))
+
+  async function save(values: CaptureValues, addsNext: boolean) {
+    const namesakes = findNamesakes(selectEntries(await waitForRecords()), values.name)
+    if (namesakes.length > 0 && acceptedNamesake.current !== values.name) {
+      const choice = await askAboutNamesakes(namesakes)
+      if (choice.type === "cancel") return
+      if (choice.type === "metAgain") {
+        await saveCaptureAsEncounter(services, session, values, choice.person.id)
+        services.haptics.play("success")
+        return onMetAgain(choice.person, values, addsNext)
+      }
+      acceptedNamesake.current = values.name
+    }
+    await saveCapture(services, session, values)
+    acceptedNamesake.current = null
+    services.haptics.play("success")
+    onSaved(values, addsNext)
+  }
+
+  function submit(addsNext: boolean) {
+    if (isSubmitting.current) return
+    isSubmitting.current = true
+    addsNextAfterUpgrade.current = addsNext
+    setHasFailed(false)
+    form
+      .handleSubmit(
+        values => save(values, addsNext),
+        () => services.haptics.play("warning")
+      )()
+      .catch((error: unknown) => {
+        if (error instanceof FreeLimitError) return openUpgrade()
+        console.warn("Failed to save the capture", error)
+        setHasFailed(true)
+      })
+      .finally(() => {
+        isSubmitting.current = false
+      })
+  }
+
+  return { submit, hasFailed }
+}

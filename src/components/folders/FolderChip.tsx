@@ -1,0 +1,6 @@
+export function FolderChip(_props: {
+  folderIds: string[]
+  onChange: (folderIds: string[]) => void
+}) {
+  return null
+}

@@ -1,0 +1,3 @@
+export function PersonFollowUpRows(_props: { personId: string }) {
+  return null
+}

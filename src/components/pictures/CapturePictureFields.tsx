@@ -1,0 +1,3 @@
+export function CapturePictureFields() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function FreeSlotNotice() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function PersonReminderRow(_props: { personId: string }) {
+  return null
+}

@@ -1,0 +1,3 @@
+export function ReminderOffer(_props: { personId: string }) {
+  return null
+}

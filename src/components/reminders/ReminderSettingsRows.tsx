@@ -1,0 +1,3 @@
+export function ReminderSettingsRows() {
+  return null
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from "react"
+import { ScrollView, View } from "react-native"
+
+import type { Hue } from "@/lib/theme/hues"
+
+import { Icon, type IconComponent } from "./Icon"
+import { NameBadge } from "./NameBadge"
+import { Text } from "./Text"
+
+type EmptyStateProps = {
+  /** Drawn on a tilted badge. */
+  icon?: IconComponent
+  hue?: Hue
+  /** Replaces the badge. */
+  picture?: ReactNode
+  title: string
+  message?: string
+  /** The actions. */
+  children?: ReactNode
+}
+
+/** Fills the remaining space, and scrolls when it does not fit. */
+export function EmptyState({
+  icon,
+  hue = "blue",
+  picture,
+  title,
+  message,
+  children,
+}: EmptyStateProps) {
+  return (
+    <ScrollView
+      className="flex-1"
+      contentContainerClassName="grow items-center justify-center gap-2 px-6 py-6"
+      keyboardShouldPersistTaps="handled"
+    >
+      <View aria-hidden className="mb-5">
+        {picture}
+        {icon && (
+          <NameBadge
+            hue={hue}
+            className="w-44 -rotate-3"
+            contentClassName="h-[72px] items-center justify-center"
+          >
+            <Icon icon={icon} color={`${hue}-label`} size={36} />
+          </NameBadge>
+        )}
+      </View>
+      <Text role="heading" variant="heading" className="max-w-72 text-center">
+        {title}
+      </Text>
+      {!!message && <Text className="max-w-80 text-center text-muted-foreground">{message}</Text>}
+      {children && <View className="mt-2 w-full max-w-80 gap-2">{children}</View>}
+    </ScrollView>
+  )
+}

@@ -1,0 +1,103 @@
+import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet"
+import { useEffect, useRef, type ReactNode } from "react"
+import { ScrollView, useWindowDimensions, View } from "react-native"
+import { useKeyboardState } from "react-native-keyboard-controller"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { SPRING } from "@/lib/theme/motion"
+
+import { Text } from "../Text"
+import { Backdrop } from "./Backdrop"
+import { confirmDiscard } from "./showDialog"
+import { useOverlay } from "./useOverlay"
+
+const MAX_WIDTH = 520
+/** The drag handle, and a strip of backdrop that stays tappable above it. */
+const TOP_CLEARANCE = 48
+
+type SheetProps = {
+  title: string
+  isTitleHidden?: boolean
+  /** Stays visible above the keyboard while the content scrolls. */
+  footer?: ReactNode
+  /** Asks before the user dismisses the sheet. */
+  hasUnsavedChanges?: boolean
+  children: ReactNode
+}
+
+/** A bottom sheet as tall as its content. Show it with `openOverlay`. */
+export function Sheet({ title, isTitleHidden, footer, hasUnsavedChanges, children }: SheetProps) {
+  const { close, isClosing } = useOverlay()
+  const sheetRef = useRef<BottomSheet>(null)
+  const window = useWindowDimensions()
+  const insets = useSafeAreaInsets()
+  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0))
+
+  useEffect(() => {
+    if (isClosing) sheetRef.current?.close()
+  }, [isClosing])
+
+  async function requestClose() {
+    if (!hasUnsavedChanges || (await confirmDiscard())) close()
+  }
+
+  return (
+    <>
+      <Backdrop onDismiss={requestClose} />
+      <BottomSheet
+        ref={sheetRef}
+        // Otherwise VoiceOver reads the whole sheet as one element.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={SPRING}
+        enablePanDownToClose={!hasUnsavedChanges}
+        enableContentPanningGesture={false}
+        containerStyle={{ marginHorizontal: Math.max(0, (window.width - MAX_WIDTH) / 2) }}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onClose={close}
+      >
+        <BottomSheetView>
+          {/* The sheet grows by the keyboard's height, which lifts the content above it. */}
+          <View
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={requestClose}
+            style={{
+              maxHeight: window.height - insets.top - TOP_CLEARANCE,
+              paddingBottom: Math.max(keyboardHeight, insets.bottom),
+            }}
+          >
+            <ScrollView
+              className="shrink grow-0"
+              contentContainerClassName="gap-3 px-4 pb-3"
+              keyboardShouldPersistTaps="always"
+            >
+              {!isTitleHidden && (
+                <Text role="heading" variant="heading" className="px-1">
+                  {title}
+                </Text>
+              )}
+              {children}
+            </ScrollView>
+            {footer && <View className="gap-2 px-4 pb-3">{footer}</View>}
+          </View>
+        </BottomSheetView>
+      </BottomSheet>
+    </>
+  )
+}
+
+// The library's own background and handle announce themselves in English.
+function SheetBackground() {
+  return <View className="absolute inset-0 rounded-t-sheet bg-card" />
+}
+
+function SheetHandle() {
+  return (
+    <View className="h-7 items-center pt-2.5">
+      <View className="h-[5px] w-10 rounded-full bg-muted" />
+    </View>
+  )
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from "react"
+import { Keyboard } from "react-native"
+import { create } from "zustand"
+
+import { navigationRef } from "@/navigation/navigationRef"
+
+type OverlayOptions = {
+  /** While an overlay with this key is open on the screen, another is not opened. */
+  exclusiveKey?: string
+  onClose?: () => void
+}
+
+export type Overlay = OverlayOptions & {
+  id: number
+  /** The stack route that it covers. A screen pushed later hides it and keeps its state. */
+  routeKey: string | undefined
+  element: ReactNode
+  isClosing: boolean
+}
+
+let lastOverlayId = 0
+
+/**
+ * Sheets and dialogs are ordinary views, not native modals, so that the lock gate covers them.
+ * The last one is on top.
+ */
+export const useOverlayStore = create<{ overlays: Overlay[] }>(() => ({ overlays: [] }))
+
+/** Shows a `Sheet` or `Dialog` over the current screen. `element` is not rendered again with new props. */
+export function openOverlay(element: ReactNode, options: OverlayOptions = {}) {
+  const routeKey = navigationRef.getRootState()?.routes.at(-1)?.key
+  const { overlays } = useOverlayStore.getState()
+  const isAlreadyOpen = overlays.some(
+    overlay =>
+      overlay.exclusiveKey === options.exclusiveKey &&
+      overlay.routeKey === routeKey &&
+      !overlay.isClosing
+  )
+  if (options.exclusiveKey && isAlreadyOpen) return
+  Keyboard.dismiss()
+  const overlay = { ...options, id: ++lastOverlayId, routeKey, element, isClosing: false }
+  useOverlayStore.setState({ overlays: [...overlays, overlay] })
+}
+
+/** Starts the exit animation. The host removes the overlay afterwards. */
+export function closeOverlay(id: number) {
+  const { overlays } = useOverlayStore.getState()
+  const target = overlays.find(overlay => overlay.id === id && !overlay.isClosing)
+  if (!target) return
+  Keyboard.dismiss()
+  useOverlayStore.setState({
+    overlays: overlays.map(overlay =>
+      overlay === target ? { ...overlay, isClosing: true } : overlay
+    ),
+  })
+  target.onClose?.()
+}
+
+export function closeAllOverlays() {
+  for (const { id } of useOverlayStore.getState().overlays) closeOverlay(id)
+}
+
+export function removeOverlay(id: number) {
+  useOverlayStore.setState(({ overlays }) => ({
+    overlays: overlays.filter(overlay => overlay.id !== id),
+  }))
+}

@@ -1,0 +1,57 @@
+import Check from "lucide-react-native/icons/check"
+import CircleAlert from "lucide-react-native/icons/circle-alert"
+import { useTranslation } from "react-i18next"
+import { Pressable, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import Toast, { type ToastConfig } from "react-native-toast-message"
+
+import { Icon } from "../Icon"
+import { Text } from "../Text"
+import { hideToast, reportFailure, type ToastContent } from "./showToast"
+
+/** Clears the tab bar and the raised button above it. */
+const BOTTOM_CLEARANCE = 148
+
+const TOAST_CONFIG: ToastConfig = {
+  info: ({ isVisible, props }) => isVisible && <ToastView {...(props as ToastContent)} />,
+}
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets()
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + 8}
+      bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
+    />
+  )
+}
+
+function ToastView({ message, isError, onUndo }: ToastContent) {
+  const { t } = useTranslation()
+  return (
+    <View className="w-full max-w-md px-6">
+      <View className="min-h-12 flex-row items-center gap-3 rounded-control bg-foreground pl-4 pr-1">
+        <Icon icon={isError ? CircleAlert : Check} color="background" size={18} strokeWidth={2.4} />
+        <Text variant="label" className="flex-1 py-3 pr-3 text-background" numberOfLines={3}>
+          {message}
+        </Text>
+        {onUndo && (
+          <Pressable
+            role="button"
+            aria-label={t("common.undo")}
+            className="min-h-11 justify-center px-3 active:opacity-60"
+            onPress={() => {
+              hideToast()
+              void reportFailure(onUndo())
+            }}
+          >
+            <Text variant="label" className="font-bold text-background underline">
+              {t("common.undo")}
+            </Text>
+          </Pressable>
+        )}
+      </View>
+    </View>
+  )
+}

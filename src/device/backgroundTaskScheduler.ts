@@ -1,0 +1,5 @@
+import type { BackgroundTaskScheduler } from "@/services/backgroundTaskScheduler"
+
+export function createBackgroundTaskScheduler(): BackgroundTaskScheduler {
+  throw new Error("Not implemented")
+}

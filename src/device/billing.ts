@@ -1,0 +1,5 @@
+import type { Billing } from "@/services/billing"
+
+export function createBilling(): Billing {
+  throw new Error("Not implemented")
+}

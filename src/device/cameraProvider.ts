@@ -1,0 +1,5 @@
+import type { CameraProvider } from "@/services/cameraProvider"
+
+export function createCameraProvider(): CameraProvider {
+  throw new Error("Not implemented")
+}

@@ -1,0 +1,5 @@
+import type { ImageStore } from "@/services/imageStore"
+
+export function createImageStore(): ImageStore {
+  throw new Error("Not implemented")
+}

@@ -1,0 +1,26 @@
+import * as Location from "expo-location"
+
+import type { LocationProvider, Position } from "@/services/locationProvider"
+
+function toPosition({ coords }: Location.LocationObject): Position {
+  return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy }
+}
+
+export function createLocationProvider(): LocationProvider {
+  return {
+    getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
+    requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+    async getCurrentPosition() {
+      const location = await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+        // Android would otherwise show a system dialog on every capture and foreground.
+        mayShowUserSettingsDialog: false,
+      })
+      return toPosition(location)
+    },
+    async getLastKnownPosition(maxAgeMs) {
+      const location = await Location.getLastKnownPositionAsync({ maxAge: maxAgeMs })
+      return location && toPosition(location)
+    },
+  }
+}

@@ -1,0 +1,5 @@
+import type { MapProvider } from "@/services/mapProvider"
+
+export function createMapProvider(): MapProvider {
+  throw new Error("Not implemented")
+}

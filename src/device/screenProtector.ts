@@ -1,0 +1,5 @@
+import type { ScreenProtector } from "@/services/screenProtector"
+
+export function createScreenProtector(): ScreenProtector {
+  throw new Error("Not implemented")
+}

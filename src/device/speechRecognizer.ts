@@ -1,0 +1,5 @@
+import type { SpeechRecognizer } from "@/services/speechRecognizer"
+
+export function createSpeechRecognizer(): SpeechRecognizer {
+  throw new Error("Not implemented")
+}

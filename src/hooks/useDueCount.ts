@@ -1,0 +1,3 @@
+export function useDueCount(): number {
+  return 0
+}

@@ -1,0 +1,3 @@
+export function useOverdueCount(): number {
+  return 0
+}

@@ -1,0 +1,1 @@
+export const addList = {} as const

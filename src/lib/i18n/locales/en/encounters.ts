@@ -1,0 +1,4 @@
+export const encounters = {
+  metAgain: "Met again",
+  recorded: "Met {{name}} again",
+} as const

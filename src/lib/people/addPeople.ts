@@ -1,0 +1,71 @@
+import { EMPTY_PLACE_DETAILS, type PlaceDetails } from "@/lib/places/placeDetails"
+import { useEntitlementStore } from "@/lib/purchase/entitlement"
+import { countRemainingSlots, FreeLimitError } from "@/lib/purchase/freeLimit"
+import { writeRecords } from "@/lib/records/access"
+import type { RecordWriter } from "@/lib/records/RecordWriter"
+import type { Person, Place, ReminderPlan } from "@/lib/records/types"
+import { useSettingsStore } from "@/lib/settings/store"
+import type { Services } from "@/services"
+
+import { finalizeDeletion } from "./deletePeople"
+import { personSchema } from "./schema"
+
+export type NewPerson = Pick<Person, "name"> &
+  Partial<Omit<Person, "placeId">> & { place?: PlaceDetails }
+
+/** Saves people added on this device, all or none. Throws `FreeLimitError` past the limit. */
+export async function addPeople(services: Services, newPeople: NewPerson[]) {
+  const people = await writeRecords(services, async writer => {
+    const { unlimited } = useEntitlementStore.getState()
+    const remainingCount = countRemainingSlots(await writer.count("people"), unlimited)
+    if (newPeople.length > remainingCount) {
+      throw new FreeLimitError(newPeople.length, remainingCount)
+    }
+    return insertPeople(services, writer, newPeople)
+  })
+  // Undo ignores the free limit, so it must not outlive a save that used the freed slot.
+  await finalizeDeletion(services)
+  return people
+}
+
+/** Validates and writes people, each with their own place and the default reminder plan. */
+export async function insertPeople(
+  services: Services,
+  writer: RecordWriter,
+  newPeople: NewPerson[]
+) {
+  const { host, clock } = services
+  const now = clock.getNow()
+  const { defaultOffsetsMin, defaultMode } = useSettingsStore.getState()
+  const existingFolderIds = new Set((await writer.list("folders")).map(folder => folder.id))
+  const people: Person[] = []
+  const places: Place[] = []
+  const reminderPlans: ReminderPlan[] = []
+
+  for (const { place = EMPTY_PLACE_DETAILS, folderIds = [], ...fields } of newPeople) {
+    const placeId = host.createUuid()
+    const person = personSchema.validateSync({
+      id: host.createUuid(),
+      metAt: now,
+      createdOn: host.deviceType,
+      createdAt: now,
+      updatedAt: now,
+      ...fields,
+      placeId,
+      folderIds: folderIds.filter(folderId => existingFolderIds.has(folderId)),
+    })
+    people.push(person)
+    places.push({ ...place, id: placeId, updatedAt: now })
+    reminderPlans.push({
+      id: host.createUuid(),
+      personId: person.id,
+      offsetsMin: defaultOffsetsMin,
+      mode: defaultMode,
+      startedAt: now,
+      updatedAt: now,
+    })
+  }
+
+  await writer.putAll({ places, people, reminderPlans })
+  return people
+}

@@ -1,0 +1,91 @@
+import { groupBy } from "es-toolkit/array"
+import memoizeOne from "memoize-one"
+
+import type { Encounter, Folder, Person, Place, Records } from "@/lib/records/types"
+
+export type Meeting = {
+  metAt: number
+  place: Place | null
+  /** Null for the first meeting, which the person record holds. */
+  encounter: Encounter | null
+}
+
+/** A person joined with their places and folders. The object is reused while none of them changes. */
+export type PersonEntry = {
+  person: Person
+  /** Where they were first met. */
+  place: Place | null
+  /** Every meeting, latest first. */
+  meetings: [Meeting, ...Meeting[]]
+  folders: Folder[]
+}
+
+type EntryRecords = Pick<Records, "people" | "places" | "folders" | "encounters">
+
+const entryCache = new WeakMap<Person, PersonEntry>()
+
+const groupEncounters = memoizeOne(
+  (encounters: Records["encounters"]) =>
+    new Map(Object.entries(groupBy([...encounters.values()], encounter => encounter.personId)))
+)
+
+function getPlace(records: EntryRecords, placeId: string | null) {
+  return placeId === null ? null : (records.places.get(placeId) ?? null)
+}
+
+function isEntryCurrent(entry: PersonEntry, encounters: Encounter[], records: EntryRecords) {
+  return (
+    entry.meetings.length === encounters.length + 1 &&
+    entry.meetings.every(
+      ({ place, encounter }) =>
+        place === getPlace(records, (encounter ?? entry.person).placeId) &&
+        (!encounter || encounters.includes(encounter))
+    ) &&
+    entry.folders.every(folder => folder === records.folders.get(folder.id))
+  )
+}
+
+function getEntry(person: Person, records: EntryRecords) {
+  const encounters = groupEncounters(records.encounters).get(person.id) ?? []
+  const cachedEntry = entryCache.get(person)
+  if (cachedEntry && isEntryCurrent(cachedEntry, encounters, records)) return cachedEntry
+
+  const place = getPlace(records, person.placeId)
+  const meetings: PersonEntry["meetings"] = [{ metAt: person.metAt, place, encounter: null }]
+  for (const encounter of encounters) {
+    meetings.unshift({
+      metAt: encounter.metAt,
+      place: getPlace(records, encounter.placeId),
+      encounter,
+    })
+  }
+  meetings.sort((first, second) => second.metAt - first.metAt)
+  const folders = person.folderIds.flatMap(folderId => records.folders.get(folderId) ?? [])
+  const entry = { person, place, meetings, folders }
+  entryCache.set(person, entry)
+  return entry
+}
+
+const sortEntries = memoizeOne(
+  (
+    people: Records["people"],
+    places: Records["places"],
+    folders: Records["folders"],
+    encounters: Records["encounters"]
+  ) => {
+    const records = { people, places, folders, encounters }
+    return Array.from(people.values(), person => getEntry(person, records)).sort(
+      (first, second) => second.meetings[0].metAt - first.meetings[0].metAt
+    )
+  }
+)
+
+/** Everyone, most recently met first. */
+export function selectEntries({ people, places, folders, encounters }: EntryRecords) {
+  return sortEntries(people, places, folders, encounters)
+}
+
+export function selectEntry(records: EntryRecords, personId: string) {
+  const person = records.people.get(personId)
+  return person && getEntry(person, records)
+}

@@ -1,0 +1,16 @@
+import { PersonDetail } from "@/components/person/PersonDetail"
+import { PersonGate } from "@/components/person/PersonGate"
+import { Screen } from "@/components/ui/Screen"
+import type { ScreenProps } from "@/navigation/routes"
+
+export function PersonScreen({ route, navigation }: ScreenProps<"Person">) {
+  return (
+    <Screen>
+      <PersonGate personId={route.params.personId}>
+        {entry => (
+          <PersonDetail entry={entry} hasBackButton onDeleted={() => navigation.goBack()} />
+        )}
+      </PersonGate>
+    </Screen>
+  )
+}

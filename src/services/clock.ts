@@ -1,0 +1,10 @@
+import type { Unsubscribe } from "./types"
+
+export interface Clock {
+  /** Wall-clock time in epoch milliseconds. The user can set it back. */
+  getNow(): number
+  /** Milliseconds from an arbitrary origin. Never decreases, but may pause while the device sleeps. */
+  getMonotonicMs(): number
+  /** Calls `listener` at least once a minute. */
+  subscribe(listener: () => void): Unsubscribe
+}

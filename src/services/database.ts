@@ -1,0 +1,9 @@
+export type SqlValue = string | number | null
+
+/** One SQLite connection. Callers serialise access through `lib/database`. */
+export interface Database {
+  /** Runs one or more statements that take no parameters. */
+  execute(sql: string): Promise<void>
+  run(sql: string, parameters: SqlValue[]): Promise<void>
+  query<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>
+}

@@ -1,0 +1,3 @@
+export interface Haptics {
+  play(feedback: "tap" | "success" | "warning"): void
+}

@@ -1,0 +1,3 @@
+export type Unsubscribe = () => void
+
+export type PermissionStatus = "undetermined" | "granted" | "denied"

@@ -1,0 +1,3 @@
+import type { Authenticator } from "@/services/authenticator"
+
+export class FakeAuthenticator implements Authenticator {}

@@ -1,0 +1,3 @@
+import type { BackgroundTaskScheduler } from "@/services/backgroundTaskScheduler"
+
+export class FakeBackgroundTaskScheduler implements BackgroundTaskScheduler {}

@@ -1,0 +1,5 @@
+import type { Billing } from "@/services/billing"
+
+export class FakeBilling implements Billing {
+  async buy() {}
+}

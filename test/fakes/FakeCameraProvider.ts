@@ -1,0 +1,3 @@
+import type { CameraProvider } from "@/services/cameraProvider"
+
+export class FakeCameraProvider implements CameraProvider {}

@@ -1,0 +1,3 @@
+import type { ContactWriter } from "@/services/contactWriter"
+
+export class FakeContactWriter implements ContactWriter {}

@@ -1,0 +1,3 @@
+import type { DocumentTransfer } from "@/services/documentTransfer"
+
+export class FakeDocumentTransfer implements DocumentTransfer {}

@@ -1,0 +1,3 @@
+import type { LanguageModel } from "@/services/languageModel"
+
+export class FakeLanguageModel implements LanguageModel {}

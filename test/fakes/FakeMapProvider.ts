@@ -1,0 +1,3 @@
+import type { MapProvider } from "@/services/mapProvider"
+
+export class FakeMapProvider implements MapProvider {}

@@ -1,0 +1,3 @@
+import type { PdfRenderer } from "@/services/pdfRenderer"
+
+export class FakePdfRenderer implements PdfRenderer {}

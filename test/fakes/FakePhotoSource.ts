@@ -1,0 +1,3 @@
+import type { PhotoSource } from "@/services/photoSource"
+
+export class FakePhotoSource implements PhotoSource {}

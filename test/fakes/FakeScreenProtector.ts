@@ -1,0 +1,3 @@
+import type { ScreenProtector } from "@/services/screenProtector"
+
+export class FakeScreenProtector implements ScreenProtector {}

@@ -1,0 +1,3 @@
+import type { SpeechRecognizer } from "@/services/speechRecognizer"
+
+export class FakeSpeechRecognizer implements SpeechRecognizer {}
