@@ -1,1 +1,1 @@
-export const addList = {} as const
+export const addList = { title: "Add a list" } as const
