@@ -30,8 +30,8 @@ beforeEach(() => {
   console.error = recordConsoleError
 })
 
-// Jest runs these after the hooks of a test file, so Testing Library has already unmounted.
-afterEach(resetAllStores)
+// Not after each test, when components that subscribe to the stores may still be mounted.
+beforeEach(resetAllStores)
 
 afterEach(() => {
   const [firstError] = consoleErrors.splice(0)
