@@ -1,5 +1,7 @@
 import type { WatchChannel } from "@/services/watchChannel"
 
+import nativeModule from "../../modules/watch-channel"
+
 export function createWatchChannel(): WatchChannel {
-  throw new Error("Not implemented")
+  return { publishSnapshot: snapshotJson => nativeModule.publishSnapshot(snapshotJson) }
 }

@@ -1,4 +1,30 @@
+import { labelPendingPlaces } from "@/lib/places/labelPendingPlaces"
+import { loadEntitlement } from "@/lib/purchase/entitlement"
+import { writeRecords } from "@/lib/records/access"
+import { loadSettings } from "@/lib/settings/store"
 import type { Services } from "@/services"
 import type { NativeEvent } from "@/services/nativeEventQueue"
 
-export async function applyWatchMessageEvent(_services: Services, _event: NativeEvent) {}
+import { storeInvalidMessage } from "./invalidMessages"
+import { parseCaptureMessage, type Capture } from "./messages"
+import { publishSnapshot } from "./publishSnapshot"
+import { storeCapture } from "./storeCapture"
+
+/** Rejects when a write fails, so that the event stays queued and is applied again. */
+export async function applyWatchMessageEvent(services: Services, event: NativeEvent) {
+  let capture: Capture
+  try {
+    capture = parseCaptureMessage(event.payload)
+  } catch (error) {
+    const message = { payload: event.payload, reason: String(error), receivedAt: event.createdAt }
+    return writeRecords(services, writer => storeInvalidMessage(writer, message))
+  }
+
+  // In a background launch the stores hold defaults, which would ignore the app lock.
+  await Promise.all([loadSettings(services), loadEntitlement(services)])
+  await storeCapture(services, capture)
+  // Also for a duplicate: it shows that the watch has not received the acknowledgement.
+  await publishSnapshot(services)
+  // Not awaited, because the first screen waits for queued events.
+  if (capture.location) labelPendingPlaces(services).catch(console.warn)
+}
