@@ -1,5 +1,16 @@
 import type { Billing } from "@/services/billing"
 
+import BillingModule from "../../modules/billing"
+
 export function createBilling(): Billing {
-  throw new Error("Not implemented")
+  return {
+    getStatus: () => BillingModule.getStatus(),
+    getPrice: () => BillingModule.getPrice(),
+    buy: () => BillingModule.buy(),
+    restore: () => BillingModule.restore(),
+    subscribe(listener) {
+      const subscription = BillingModule.addListener("onStatusChange", listener)
+      return () => subscription.remove()
+    },
+  }
 }

@@ -1,10 +1,31 @@
+import { useEffect } from "react"
+import { Keyboard } from "react-native"
+
+import { UpgradeActions } from "@/components/purchase/UpgradeActions"
+import { UpgradeOffer } from "@/components/purchase/UpgradeOffer"
+import { UpgradeSuccess } from "@/components/purchase/UpgradeSuccess"
 import { Screen } from "@/components/ui/Screen"
 import { StackHeader } from "@/components/ui/StackHeader"
+import { useEntitlementStore } from "@/lib/purchase/entitlement"
+import type { ScreenProps } from "@/navigation/routes"
 
-export function UpgradeScreen() {
+export function UpgradeScreen({ navigation }: ScreenProps<"Upgrade">) {
+  const unlimited = useEntitlementStore(entitlement => entitlement.unlimited)
+
+  // Save in Capture leads here with the keyboard open, where it would cover Buy.
+  useEffect(() => Keyboard.dismiss(), [])
+
   return (
     <Screen>
-      <StackHeader title="Upgrade" />
+      <StackHeader />
+      {unlimited ? (
+        <UpgradeSuccess onContinue={() => navigation.goBack()} />
+      ) : (
+        <>
+          <UpgradeOffer />
+          <UpgradeActions />
+        </>
+      )}
     </Screen>
   )
 }

@@ -19,7 +19,10 @@ export async function loadEntitlement({ keyValueStore }: Services) {
   useEntitlementStore.setState(storedJson ? JSON.parse(storedJson) : NO_ENTITLEMENT)
 }
 
+/** Updates the store first, so that a full disk cannot deny a paid purchase. Never rejects. */
 export async function saveEntitlement({ keyValueStore }: Services, entitlement: Entitlement) {
-  await keyValueStore.setItem(STORAGE_KEY, JSON.stringify(entitlement))
   useEntitlementStore.setState(entitlement)
+  await keyValueStore
+    .setItem(STORAGE_KEY, JSON.stringify(entitlement))
+    .catch((error: unknown) => console.warn("Failed to store the entitlement", error))
 }

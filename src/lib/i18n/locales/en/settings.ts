@@ -1,1 +1,40 @@
-export const settings = {} as const
+export const purchase = {
+  buy: "Buy",
+  buyForPrice: "Buy for {{price}}",
+  restore: "Restore purchase",
+  restoring: "Checking…",
+  restored: "Your purchase is restored",
+  lastFreeSlot: "This is the last of your {{limit}} free people.",
+  noFreeSlot: "Your {{limit}} free people are used. Pay once to save more.",
+  offer: {
+    title: "Room for everyone you meet",
+    message: "Your first {{limit}} people are free. One purchase removes the limit for good.",
+  },
+  benefits: {
+    people: { title: "Unlimited people", description: "Every other feature is already free" },
+    payment: { title: "Pay once", description: "No subscription, nothing to cancel" },
+    privacy: { title: "Still private", description: "No account, no ads, no tracking" },
+  },
+  outcomes: {
+    cancelled: "Cancelled. You haven’t been charged.",
+    pending: "Your purchase is waiting for approval. Namepeg unlocks once it goes through.",
+    failed: "The purchase didn’t go through. Please try again.",
+    unavailable: "The store isn’t available. Check your connection and your store account.",
+    notFound: "No purchase was found for this store account.",
+    restoreFailed: "Your purchase couldn’t be restored. Please try again.",
+  },
+  success: {
+    title: "Unlimited people unlocked",
+    message: "Thank you. Add as many people as you meet.",
+    continue: "Continue",
+  },
+  status: {
+    free: "{{usedCount}} of {{limit}} free people",
+    overLimit: "Over the free limit of {{limit}} people",
+    payOnce: "Pay once for unlimited",
+    pending: "Purchase waiting for approval",
+    unlock: "Unlock",
+    unlimited: "Unlimited people",
+    thanks: "Purchased. Thank you!",
+  },
+} as const

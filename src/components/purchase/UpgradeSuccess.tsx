@@ -1,0 +1,29 @@
+import Check from "lucide-react-native/icons/check"
+import { useEffect } from "react"
+import { useTranslation } from "react-i18next"
+import { AccessibilityInfo, View } from "react-native"
+
+import { Button } from "@/components/ui/Button"
+import { EmptyState } from "@/components/ui/EmptyState"
+
+import { UnlimitedPicture } from "./UnlimitedPicture"
+
+export function UpgradeSuccess({ onContinue }: { onContinue: () => void }) {
+  const { t } = useTranslation()
+  const title = t("purchase.success.title")
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title])
+
+  return (
+    <>
+      <EmptyState
+        picture={<UnlimitedPicture icon={Check} hue="green" />}
+        title={title}
+        message={t("purchase.success.message")}
+      />
+      <View className="px-4 pb-4">
+        <Button variant="raised" label={t("purchase.success.continue")} onPress={onContinue} />
+      </View>
+    </>
+  )
+}
