@@ -5,7 +5,7 @@ module.exports = {
   displayName: "Namepeg",
   bundleIdentifier: ".watchkitapp",
   deploymentTarget: "10.0",
-  icon: "../../assets/images/icon.png",
+  icon: "../../assets/images/icon-watch.png",
   colors: { $accent: "#a3bcff" },
   frameworks: ["CoreLocation", "SwiftUI", "WatchConnectivity"],
 }

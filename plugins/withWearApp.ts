@@ -1,14 +1,12 @@
-const fs = require("node:fs/promises")
-const path = require("node:path")
-
-const { withDangerousMod, withSettingsGradle } = require("expo/config-plugins")
+import { withDangerousMod, withSettingsGradle, type ConfigPlugin } from "expo/config-plugins"
+import fs from "node:fs/promises"
+import path from "node:path"
 
 const WEAR_PROJECT_LINES = `include ':wear'
 project(':wear').projectDir = new File(rootDir, '../wear')
 `
 
-/** @type {import("expo/config-plugins").ConfigPlugin} */
-const withWearProject = config =>
+const withWearProject: ConfigPlugin = config =>
   withSettingsGradle(config, settingsConfig => {
     const settings = settingsConfig.modResults
     if (settings.language !== "groovy") {
@@ -20,12 +18,8 @@ const withWearProject = config =>
     return settingsConfig
   })
 
-/**
- * Copies the phone's icon to android/wear-resources, which wear/build.gradle lists as a source.
- *
- * @type {import("expo/config-plugins").ConfigPlugin}
- */
-const withWearIcon = config =>
+/** Copies the phone's icon to android/wear-resources, a source directory of wear/build.gradle. */
+const withWearIcon: ConfigPlugin = config =>
   withDangerousMod(config, [
     "android",
     async modConfig => {
@@ -45,9 +39,7 @@ const withWearIcon = config =>
 /**
  * Adds wear/ to the generated Gradle build as `:wear`. The sources stay in place, and
  * wear/build.gradle reads the package name, version and signing key from `:app`.
- *
- * @type {import("expo/config-plugins").ConfigPlugin}
  */
-const withWearApp = config => withWearIcon(withWearProject(config))
+const withWearApp: ConfigPlugin = config => withWearIcon(withWearProject(config))
 
-module.exports = withWearApp
+export default withWearApp
