@@ -48,6 +48,7 @@ function createNativeProject(platform, preset, testPattern) {
       "@shopify/flash-list/jestSetup",
       "<rootDir>/test/setup/mockLibraries.ts",
       "<rootDir>/test/setup/mockLayout.ts",
+      "<rootDir>/test/setup/mockThemeVariables.ts",
       "<rootDir>/test/setup/mockZustand.ts",
     ],
     setupFilesAfterEnv: ["<rootDir>/test/setup/registerHooks.ts"],

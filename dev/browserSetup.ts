@@ -4,7 +4,6 @@ import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold"
 import { Figtree_700Bold } from "@expo-google-fonts/figtree/700Bold"
 import { Figtree_800ExtraBold } from "@expo-google-fonts/figtree/800ExtraBold"
 import { Asset } from "expo-asset"
-import { TextInput } from "react-native"
 
 const FIGTREE_FILES_BY_WEIGHT = {
   400: Figtree_400Regular,
@@ -26,17 +25,18 @@ function registerFigtree() {
 /** A phone draws no outline around a focused text input. */
 function removeTextInputOutline() {
   const style = document.createElement("style")
-  style.textContent = "input:focus, textarea:focus { outline: none; }"
+  style.textContent = "input:focus, textarea:focus { outline: none; } textarea { resize: none; }"
   document.head.append(style)
 }
 
-/** BottomSheetTextInput calls this on blur. react-native-web only has its deprecated predecessor. */
-function defineCurrentlyFocusedInput() {
-  Object.assign(TextInput.State, {
-    currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
-  })
+/** A browser scrolls to a focused input, which would displace a sheet that is still sliding in. */
+function preventSheetFocusScroll() {
+  const { focus } = HTMLElement.prototype
+  HTMLInputElement.prototype.focus = function (options) {
+    focus.call(this, { preventScroll: !!this.closest("[role=dialog]"), ...options })
+  }
 }
 
 registerFigtree()
 removeTextInputOutline()
-defineCurrentlyFocusedInput()
+preventSheetFocusScroll()

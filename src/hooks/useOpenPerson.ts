@@ -3,7 +3,7 @@ import { createContext, use } from "react"
 
 /** Present where the person's detail is shown beside the list instead of on its own screen. */
 export const DetailPaneContext = createContext<{
-  personId: string | null
+  personId: string
   showPerson: (personId: string) => void
 } | null>(null)
 

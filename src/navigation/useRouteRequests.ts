@@ -1,3 +1,4 @@
+import { StackActions } from "@react-navigation/native"
 import { useEffect } from "react"
 
 import { openCapture } from "@/components/capture/openCapture"
@@ -12,11 +13,11 @@ function openRoute(request: RouteRequest) {
   // Capture opens over the current screen, so that nothing typed there is lost.
   if (request.type === "capture") return openCapture()
   if (request.type === "person") {
-    return navigationRef.navigate("Person", { personId: request.personId })
+    return navigationRef.dispatch(StackActions.push("Person", { personId: request.personId }))
   }
   if (request.type === "quiz" && request.personId) {
     const scope = { type: "people" as const, personIds: [request.personId] }
-    return navigationRef.navigate("QuizSession", { scope })
+    return navigationRef.dispatch(StackActions.push("QuizSession", { scope }))
   }
   closeAllOverlays()
   const screen = request.type === "quiz" ? "Quiz" : "FollowUps"

@@ -7,9 +7,7 @@ export function PersonScreen({ route, navigation }: ScreenProps<"Person">) {
   return (
     <Screen>
       <PersonGate personId={route.params.personId}>
-        {entry => (
-          <PersonDetail entry={entry} hasBackButton onDeleted={() => navigation.goBack()} />
-        )}
+        {entry => <PersonDetail entry={entry} onClose={() => navigation.goBack()} />}
       </PersonGate>
     </Screen>
   )

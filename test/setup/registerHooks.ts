@@ -7,8 +7,6 @@ const IGNORED_WARNINGS = [
   "Dependencies should only be used on the web",
   // The test renderer has no native view tags.
   "Couldn't find the scrollable node handle id",
-  // Stylesheets are not compiled under Jest, so useCSSVariable returns undefined.
-  "We couldn't find your variable",
 ]
 
 const printWarning = console.warn

@@ -7,9 +7,11 @@ import { Button } from "@/components/ui/Button"
 import { Sheet } from "@/components/ui/overlay/Sheet"
 import { useOverlay } from "@/components/ui/overlay/useOverlay"
 import { showToast } from "@/components/ui/toast/showToast"
+import { useOnForeground } from "@/hooks/useOnForeground"
 import { useServices } from "@/hooks/useServices"
-import { captureSchema, type CaptureValues } from "@/lib/capture/form"
+import { captureSchema, hasPersonalInput, type CaptureValues } from "@/lib/capture/form"
 import { resumeSession, startSession, type CaptureSession } from "@/lib/capture/session"
+import { MINUTE_MS } from "@/lib/time/durations"
 
 import { CaptureActions } from "./CaptureActions"
 import { CaptureFields } from "./CaptureFields"
@@ -17,6 +19,8 @@ import { DraftOffer } from "./DraftOffer"
 import { SavedOffers } from "./SavedOffers"
 import { useCaptureSubmit } from "./useCaptureSubmit"
 import { useDraftAutosave } from "./useDraftAutosave"
+
+const EMPTY_SESSION_LIFETIME_MS = 15 * MINUTE_MS
 
 export type CaptureOptions = { name?: string; folderId?: string; startsListening?: boolean }
 
@@ -40,6 +44,14 @@ export function CaptureSheet({ name = "", folderId, startsListening = false }: C
     form.reset(nextSession.initialValues, { keepFieldsRef: true })
     form.setFocus("name")
   }
+
+  // An empty sheet left open in a pocket must not give the next person an old time and place.
+  useOnForeground(() => {
+    const values = form.getValues()
+    const isExpired = services.clock.getNow() - session.metAt > EMPTY_SESSION_LIFETIME_MS
+    if (isExpired && !hasPersonalInput(values))
+      switchSession(startSession(services, { folderIds: values.folderIds }))
+  })
 
   function startNextPerson({ placeLabel, folderIds }: CaptureValues) {
     switchSession(startSession(services, { placeLabel, folderIds }, session.detection))

@@ -3,6 +3,7 @@ import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 
+import { EdgeFade } from "@/components/ui/EdgeFade"
 import { Icon } from "@/components/ui/Icon"
 import { IconButton } from "@/components/ui/IconButton"
 import { RaisedSurface } from "@/components/ui/RaisedSurface"
@@ -15,6 +16,7 @@ export function CaptureTile({ folderId }: { folderId?: string }) {
   const { t } = useTranslation()
   return (
     <View className="mx-4 mb-3">
+      <EdgeFade />
       <Pressable
         role="button"
         aria-label={t("capture.title")}

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native"
+import { StackActions, useNavigation } from "@react-navigation/native"
 import Repeat from "lucide-react-native/icons/repeat"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -8,9 +8,11 @@ import { Button } from "@/components/ui/Button"
 import { Chip } from "@/components/ui/Chip"
 import { Dialog } from "@/components/ui/overlay/Dialog"
 import { openOverlay } from "@/components/ui/overlay/overlayStore"
+import { showDialog } from "@/components/ui/overlay/showDialog"
 import { useOverlay } from "@/components/ui/overlay/useOverlay"
 import { Text } from "@/components/ui/Text"
 import { usePlaceLabel } from "@/hooks/usePlaceLabel"
+import { i18n } from "@/lib/i18n"
 import type { PersonEntry } from "@/lib/people/entries"
 import type { Person } from "@/lib/records/types"
 
@@ -23,6 +25,14 @@ export function askAboutNamesakes(namesakes: PersonEntry[]) {
     openOverlay(<NamesakeDialog namesakes={namesakes} onChoose={resolve} />, {
       onClose: () => resolve({ type: "cancel" }),
     })
+  })
+}
+
+export function askToReplacePictures({ name }: Person) {
+  return showDialog({
+    title: i18n.t("encounters.replacePictures.title", { name }),
+    confirmLabel: i18n.t("encounters.replacePictures.confirm"),
+    cancelLabel: i18n.t("encounters.replacePictures.cancel"),
   })
 }
 
@@ -91,7 +101,7 @@ function NamesakeRow({
       <View className="flex-row flex-wrap gap-x-2 pt-1">
         <Chip
           label={t("capture.namesakes.view")}
-          onPress={() => navigation.navigate("Person", { personId: person.id })}
+          onPress={() => navigation.dispatch(StackActions.push("Person", { personId: person.id }))}
         />
         <Chip
           hue="blue"

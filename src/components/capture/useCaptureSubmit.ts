@@ -4,7 +4,8 @@ import type { UseFormReturn } from "react-hook-form"
 import { useRetryAfterUpgrade } from "@/hooks/useRetryAfterUpgrade"
 import { useServices } from "@/hooks/useServices"
 import type { CaptureValues } from "@/lib/capture/form"
-import { saveCapture, saveCaptureAsEncounter } from "@/lib/capture/saveCapture"
+import { saveCapture } from "@/lib/capture/saveCapture"
+import { hasPictureConflict, saveCaptureAsEncounter } from "@/lib/capture/saveCaptureAsEncounter"
 import type { CaptureSession } from "@/lib/capture/session"
 import { selectEntries } from "@/lib/people/entries"
 import { findNamesakes } from "@/lib/people/search"
@@ -12,7 +13,7 @@ import { FreeLimitError } from "@/lib/purchase/freeLimit"
 import { waitForRecords } from "@/lib/records/store"
 import type { Person } from "@/lib/records/types"
 
-import { askAboutNamesakes } from "./askAboutNamesakes"
+import { askAboutNamesakes, askToReplacePictures } from "./askAboutNamesakes"
 
 type SubmitCallbacks = {
   onSaved: (values: CaptureValues, addsNext: boolean) => void
@@ -32,16 +33,23 @@ export function useCaptureSubmit(
   const acceptedNamesake = useRef<string>(null)
   const openUpgrade = useRetryAfterUpgrade(() => submit(addsNextAfterUpgrade.current))
 
+  async function saveAsEncounter(person: Person, values: CaptureValues, addsNext: boolean) {
+    const replacesPictures =
+      hasPictureConflict(person, values) && (await askToReplacePictures(person))
+    await saveCaptureAsEncounter(services, session, values, {
+      personId: person.id,
+      replacesPictures,
+    })
+    services.haptics.play("success")
+    onMetAgain(person, values, addsNext)
+  }
+
   async function save(values: CaptureValues, addsNext: boolean) {
     const namesakes = findNamesakes(selectEntries(await waitForRecords()), values.name)
     if (namesakes.length > 0 && acceptedNamesake.current !== values.name) {
       const choice = await askAboutNamesakes(namesakes)
       if (choice.type === "cancel") return
-      if (choice.type === "metAgain") {
-        await saveCaptureAsEncounter(services, session, values, choice.person.id)
-        services.haptics.play("success")
-        return onMetAgain(choice.person, values, addsNext)
-      }
+      if (choice.type === "metAgain") return saveAsEncounter(choice.person, values, addsNext)
       acceptedNamesake.current = values.name
     }
     await saveCapture(services, session, values)

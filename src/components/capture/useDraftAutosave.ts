@@ -12,8 +12,7 @@ export function useDraftAutosave(form: UseFormReturn<CaptureValues>, session: Ca
   const stopAutosave = useRef<() => void>(null)
 
   useEffect(() => {
-    const { draftId, detection } = session
-    const metAt = session.metAt ?? services.clock.getNow()
+    const { draftId, metAt, detection } = session
 
     function storeDraft() {
       const values = form.getValues()

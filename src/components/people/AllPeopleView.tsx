@@ -1,6 +1,8 @@
 import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
 
 import type { PersonEntry } from "@/lib/people/entries"
+import { findSimilarNames } from "@/lib/people/similarNames"
 
 import { NoResults } from "./NoResults"
 import { PeopleList, type PeopleSelection } from "./PeopleList"
@@ -18,9 +20,15 @@ type AllPeopleViewProps = {
 }
 
 export function AllPeopleView({ entries, query, matches, header, selection }: AllPeopleViewProps) {
+  const { t } = useTranslation()
   const dateSections = useDateSections(entries)
   if (query.trim() === "")
     return <PeopleList sections={dateSections} header={header} selection={selection} />
-  if (matches.length === 0) return <NoResults query={query} />
-  return <PeopleList sections={[{ title: null, entries: matches }]} selection={selection} />
+
+  const section =
+    matches.length > 0
+      ? { title: null, entries: matches }
+      : { title: t("people.similarNames"), entries: findSimilarNames(entries, query) }
+  if (section.entries.length === 0) return <NoResults query={query} />
+  return <PeopleList sections={[section]} selection={selection} />
 }

@@ -12,7 +12,11 @@ import type { Person } from "@/lib/records/types"
 import type { Services } from "@/services"
 
 /** Asks, deletes and offers Undo. Resolves to whether `people` were deleted. */
-export async function confirmAndDeletePeople(services: Services, people: Person[]) {
+export async function confirmAndDeletePeople(
+  services: Services,
+  people: Person[],
+  onConfirmed?: () => void
+) {
   const textValues = { count: people.length, name: people[0]?.name ?? "" }
   const isConfirmed = await showDialog({
     title: i18n.t("people.delete.title", textValues),
@@ -20,8 +24,10 @@ export async function confirmAndDeletePeople(services: Services, people: Person[
     confirmLabel: i18n.t("common.delete"),
     isDestructive: true,
   })
+  if (!isConfirmed) return false
+  onConfirmed?.()
   const personIds = people.map(person => person.id)
-  if (!isConfirmed || !(await reportFailure(deletePeople(services, personIds)))) return false
+  if (!(await reportFailure(deletePeople(services, personIds)))) return false
 
   showToast({
     message: i18n.t("people.delete.done", textValues),

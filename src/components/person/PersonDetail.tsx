@@ -35,9 +35,13 @@ import { ActionTile } from "./ActionTile"
 import { PersonNotes } from "./PersonNotes"
 import { PersonSummary } from "./PersonSummary"
 
-type PersonDetailProps = { entry: PersonEntry; hasBackButton: boolean; onDeleted: () => void }
+type PersonDetailProps = {
+  entry: PersonEntry
+  /** Absent in the pane beside the list. */
+  onClose?: () => void
+}
 
-export function PersonDetail({ entry, hasBackButton, onDeleted }: PersonDetailProps) {
+export function PersonDetail({ entry, onClose }: PersonDetailProps) {
   const { t } = useTranslation()
   const services = useServices()
   const navigation = useNavigation()
@@ -53,23 +57,24 @@ export function PersonDetail({ entry, hasBackButton, onDeleted }: PersonDetailPr
     navigation.navigate("QuizSession", { scope: { type: "people", personIds: [personId] } })
   }
 
-  async function deletePerson() {
-    if (await confirmAndDeletePeople(services, [person])) onDeleted()
-  }
-
   function openMenu() {
     showMenu({
       title: person.name,
       items: [
         { label: t("common.edit"), icon: Pencil, onPress: openEditor },
-        { label: t("common.delete"), icon: Trash, hue: "red", onPress: deletePerson },
+        {
+          label: t("common.delete"),
+          icon: Trash,
+          hue: "red",
+          onPress: () => confirmAndDeletePeople(services, [person], onClose),
+        },
       ],
     })
   }
 
   return (
     <>
-      <StackHeader hasBackButton={hasBackButton}>
+      <StackHeader hasBackButton={!!onClose}>
         <IconButton icon={Pencil} label={t("common.edit")} onPress={openEditor} />
         <IconButton
           icon={Ellipsis}

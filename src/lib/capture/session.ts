@@ -11,8 +11,7 @@ import { EMPTY_CAPTURE_VALUES, type CaptureValues } from "./form"
 /** One person being entered in Capture. */
 export type CaptureSession = {
   draftId: string
-  /** The time of a resumed draft. Null means the time of saving. */
-  metAt: number | null
+  metAt: number
   detection: PlaceDetection
   initialValues: CaptureValues
 }
@@ -23,7 +22,12 @@ export function startSession(
   detection = startPlaceDetection(services)
 ): CaptureSession {
   const initialValues = { ...EMPTY_CAPTURE_VALUES, ...values }
-  return { draftId: services.host.createUuid(), metAt: null, detection, initialValues }
+  return {
+    draftId: services.host.createUuid(),
+    metAt: services.clock.getNow(),
+    detection,
+    initialValues,
+  }
 }
 
 /** A resumed draft keeps its own time and place. */

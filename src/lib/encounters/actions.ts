@@ -1,38 +1,68 @@
 import { attachDetection, type PlaceDetection } from "@/lib/places/detectPlace"
-import { applyTypedLabel } from "@/lib/places/placeDetails"
+import { applyTypedLabel, EMPTY_PLACE_DETAILS, type PlaceDetails } from "@/lib/places/placeDetails"
 import { removeUnusedPlaces } from "@/lib/places/removeUnusedPlaces"
 import { writeRecords } from "@/lib/records/access"
+import type { RecordWriter } from "@/lib/records/RecordWriter"
+import type { Encounter } from "@/lib/records/types"
 import type { Services } from "@/services"
 
 import { encounterSchema } from "./schema"
 
-type NewEncounter = {
-  personId: string
-  detection: PlaceDetection
-  metAt?: number | null
-  placeLabel?: string | null
-  note?: string | null
+type EncounterFields = Pick<Encounter, "personId"> & Partial<Encounter>
+
+/** Validates and writes an encounter with a new place of its own. */
+export async function putEncounter(
+  { clock, host }: Services,
+  writer: RecordWriter,
+  fields: EncounterFields,
+  placeDetails: PlaceDetails
+) {
+  const now = clock.getNow()
+  const place = { ...placeDetails, id: host.createUuid(), updatedAt: now }
+  const encounter = encounterSchema.validateSync({
+    id: host.createUuid(),
+    metAt: now,
+    ...fields,
+    placeId: place.id,
+    updatedAt: now,
+  })
+  await writer.putAll({ places: [place], encounters: [encounter] })
+  return encounter
 }
 
 /** Records another meeting at once, with the place known so far. Uses no free slot. */
-export async function addEncounter(services: Services, newEncounter: NewEncounter) {
-  const { personId, detection, metAt, placeLabel = null, note } = newEncounter
-  const now = services.clock.getNow()
-  const placeDetails = applyTypedLabel(detection.getState().place, placeLabel)
-  const place = { ...placeDetails, id: services.host.createUuid(), updatedAt: now }
-  const encounter = encounterSchema.validateSync({
-    id: services.host.createUuid(),
-    personId,
-    metAt: metAt ?? now,
-    placeId: place.id,
-    note,
-    updatedAt: now,
-  })
-  await writeRecords(services, writer =>
-    writer.putAll({ places: [place], encounters: [encounter] })
+export async function addEncounter(
+  services: Services,
+  personId: string,
+  detection: PlaceDetection
+) {
+  const encounter = await writeRecords(services, writer =>
+    putEncounter(services, writer, { personId }, detection.getState().place)
   )
-  attachDetection(services, detection, [place.id])
+  attachDetection(services, detection, encounter.placeId)
   return encounter
+}
+
+export function updateEncounter(
+  services: Services,
+  encounterId: string,
+  { note, placeLabel }: { note: string | null; placeLabel: string | null }
+) {
+  return writeRecords(services, async writer => {
+    const encounter = await writer.get("encounters", encounterId)
+    if (!encounter) throw new Error(`No encounter with encounterId ${encounterId}`)
+    const place = (await writer.get("places", encounter.placeId)) ?? EMPTY_PLACE_DETAILS
+    const placeDetails = applyTypedLabel(place, placeLabel)
+    if (placeDetails === place) {
+      // The place keeps its id, so that a fix that is still on its way finds it.
+      const updatedAt = services.clock.getNow()
+      return writer.put("encounters", [
+        encounterSchema.validateSync({ ...encounter, note, updatedAt }),
+      ])
+    }
+    await putEncounter(services, writer, { ...encounter, note }, placeDetails)
+    await removeUnusedPlaces(writer, [encounter.placeId])
+  })
 }
 
 export function removeEncounter(services: Services, encounterId: string) {

@@ -25,6 +25,10 @@ function getSearchText(entry: PersonEntry) {
   return searchText
 }
 
+export function getNormalizedName(entry: PersonEntry) {
+  return getSearchText(entry).name
+}
+
 /** Normalises the text of `entries` ahead of the first keystroke. */
 export function prepareSearch(entries: PersonEntry[]) {
   entries.forEach(getSearchText)
@@ -54,5 +58,5 @@ export function searchEntries(entries: PersonEntry[], query: string) {
 /** Entries whose name equals `name`, ignoring case, accents and spacing. */
 export function findNamesakes(entries: PersonEntry[], name: string) {
   const normalizedName = normalizeText(name)
-  return entries.filter(entry => getSearchText(entry).name === normalizedName)
+  return entries.filter(entry => getNormalizedName(entry) === normalizedName)
 }

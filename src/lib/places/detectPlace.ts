@@ -50,11 +50,15 @@ async function detectPlace(services: Services, detection: PlaceDetection) {
   if (isWithinTimeout) detection.setState({ place: await labelPosition(services, position) })
 }
 
-/** Writes what `detection` has found, and whatever it finds later, to the saved places. */
-export function attachDetection(services: Services, detection: PlaceDetection, placeIds: string[]) {
+/** Writes what `detection` has found, and whatever it finds later, to a saved place. */
+export function attachDetection(
+  services: Services,
+  detection: PlaceDetection,
+  placeId: string | null
+) {
   function saveDetectedPlace({ place }: DetectionState, previous?: DetectionState) {
     if (place === (previous?.place ?? EMPTY_PLACE_DETAILS)) return
-    fillPlaces(services, placeIds, place).catch((error: unknown) =>
+    fillPlaces(services, [placeId], place).catch((error: unknown) =>
       console.warn("Failed to save the detected place", error)
     )
   }

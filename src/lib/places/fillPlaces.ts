@@ -6,7 +6,11 @@ import type { Services } from "@/services"
 import { fillPlaceDetails, type PlaceDetails } from "./placeDetails"
 
 /** Adds a pin or label that arrived after the places were saved. Skips deleted places. */
-export function fillPlaces(services: Services, placeIds: string[], detected: PlaceDetails) {
+export function fillPlaces(
+  services: Services,
+  placeIds: (string | null)[],
+  detected: PlaceDetails
+) {
   return writeRecords(services, async writer => {
     const updatedAt = services.clock.getNow()
     const places = await writer.listWhere("places", "id", placeIds)

@@ -5,7 +5,7 @@ import { create } from "zustand"
 import { navigationRef } from "@/navigation/navigationRef"
 
 type OverlayOptions = {
-  /** While an overlay with this key is open on the screen, another is not opened. */
+  /** Opening the overlay closes any other that has the same key. */
   exclusiveKey?: string
   onClose?: () => void
 }
@@ -29,17 +29,12 @@ export const useOverlayStore = create<{ overlays: Overlay[] }>(() => ({ overlays
 /** Shows a `Sheet` or `Dialog` over the current screen. `element` is not rendered again with new props. */
 export function openOverlay(element: ReactNode, options: OverlayOptions = {}) {
   const routeKey = navigationRef.getRootState()?.routes.at(-1)?.key
-  const { overlays } = useOverlayStore.getState()
-  const isAlreadyOpen = overlays.some(
-    overlay =>
-      overlay.exclusiveKey === options.exclusiveKey &&
-      overlay.routeKey === routeKey &&
-      !overlay.isClosing
-  )
-  if (options.exclusiveKey && isAlreadyOpen) return
+  for (const { id, exclusiveKey } of useOverlayStore.getState().overlays) {
+    if (exclusiveKey && exclusiveKey === options.exclusiveKey) closeOverlay(id)
+  }
   Keyboard.dismiss()
   const overlay = { ...options, id: ++lastOverlayId, routeKey, element, isClosing: false }
-  useOverlayStore.setState({ overlays: [...overlays, overlay] })
+  useOverlayStore.setState(({ overlays }) => ({ overlays: [...overlays, overlay] }))
 }
 
 /** Starts the exit animation. The host removes the overlay afterwards. */

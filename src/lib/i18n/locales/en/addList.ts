@@ -1,1 +1,26 @@
-export const addList = { title: "Add a list" } as const
+export const addList = {
+  title: "Add a list",
+  instructions:
+    "Paste one name per line. For a memory hook, add a dash or a second spreadsheet column.",
+  names: "Names",
+  placeholder: "Ana Costa - front row, red glasses\nBen Okoro\nChloé Martin - plays the cello",
+  preview: "Preview",
+  editText: "Back to the text",
+  empty: "Paste or type at least one name",
+  tooManyLines: "That is {{lineCount}} lines. Add at most {{limit}} at a time.",
+  duplicates_one: "{{count}} name is a duplicate and will be added anyway.",
+  duplicates_other: "{{count}} names are duplicates and will be added anyway.",
+  invalid_one: "{{count}} line will be skipped unless you fix it.",
+  invalid_other: "{{count}} lines will be skipped unless you fix them.",
+  removeDuplicates: "Remove duplicates",
+  duplicateOf: { notebook: "Already in your notebook", list: "Earlier in this list" },
+  line: "Line {{lineNumber}}",
+  remove: "Remove {{name}}",
+  save_one: "Add {{count}} person",
+  save_other: "Add {{count}} people",
+  saved_one: "Added {{count}} person",
+  saved_other: "Added {{count}} people",
+  savedMessage: "Names stick best with a face. Go round the room and take a photo of each.",
+  addPhotos: "Add photos",
+  quiz: "Quiz me now",
+} as const

@@ -1,0 +1,64 @@
+import fc from "fast-check"
+
+import { formatNameList, parseNameList, TooManyLinesError } from "./parseNameList"
+
+const parseColumns = text => parseNameList(text).map(({ name, hook }) => [name, hook])
+
+test.each([
+  ["plain lines", "Ana\nBen"],
+  ["CRLF and a BOM", "\ufeffAna\r\nBen\r\n"],
+  ["blank lines", "\n\nAna\n \t\nBen\n"],
+  ["dashes", "- Ana\n-Ben"],
+  ["bullets from a word processor", "•\tAna\n•\tBen"],
+  ["numbers", "1. Ana\n(2) Ben"],
+  ["numbers and tabs", "1.\tAna\n2.\tBen"],
+  ["numbers and dashes", "1 - Ana\n2 - Ben"],
+  ["bare numbers", "01 Ana\n02 Ben"],
+  ["a number column", "1\tAna\n2\tBen"],
+  ["a checklist", "- [ ] Ana\n- [x] Ben"],
+  ["indentation", "\tAna\n    Ben"],
+  ["a header", "Name\tHook\nAna\t\nBen\t"],
+])("reads %s", (_description, text) => {
+  expect(parseColumns(text)).toEqual([
+    ["Ana", ""],
+    ["Ben", ""],
+  ])
+})
+
+test.each([
+  ["Ana\tRed glasses", "Ana", "Red glasses"],
+  ["Ana - Red glasses - tall", "Ana", "Red glasses - tall"],
+  ["Ana\u00a0–\u00a0Red glasses", "Ana", "Red glasses"],
+  ["Ana\t7B\t\tCello", "Ana", "7B, Cello"],
+  ['Ana\t"Says ""hi""\ntwice"', "Ana", 'Says "hi" twice'],
+  ["Jean-Luc O’Neill", "Jean-Luc O’Neill", ""],
+  ['"Duke" Ellington', '"Duke" Ellington', ""],
+  ["50 Cent", "50 Cent", ""],
+  ["Costa, Ana", "Costa, Ana", ""],
+])("splits %j", (line, name, hook) => {
+  expect(parseColumns(line)).toEqual([[name, hook]])
+})
+
+test("an empty first cell is a missing name, not indentation", () => {
+  expect(parseColumns("Ana\tCello\n\tRed glasses")[1]).toEqual(["", "Red glasses"])
+})
+
+test("accepts 1,000 lines with blank lines between them", () => {
+  expect(parseNameList("Ana\n\n".repeat(1000))).toHaveLength(1000)
+})
+
+test("refuses 1,001 lines", () => {
+  expect(() => parseNameList("Ana\n".repeat(1001))).toThrow(TooManyLinesError)
+})
+
+test("parsing a formatted list returns the same people", () => {
+  const text = fc.stringMatching(/^[A-MØŁ][a-zé’-]{0,8}[a-z]( [A-Z][a-z]{1,8})?$/)
+  const rows = fc.array(fc.tuple(text, fc.oneof(text, fc.constant(""))))
+  fc.assert(
+    fc.property(rows, columns => {
+      const people = columns.map(([name, hook]) => ({ lineNumber: 0, name, hook }))
+      expect(parseColumns(formatNameList(people))).toEqual(columns)
+    }),
+    { seed: 1 }
+  )
+})
