@@ -173,7 +173,7 @@ describe("drafts", () => {
   test("a resumed draft keeps its own time and place", async () => {
     const services = await typeDraft()
     const typedAt = services.clock.getNow()
-    services.clock.advance(86_400_000)
+    await simulate(() => services.clock.advance(86_400_000))
     services.placeLabeler.result = { label: "Home", locality: "Porto", country: "Portugal" }
     await restartApp(services)
     await press("Add someone")

@@ -2,7 +2,14 @@ import { screen } from "@testing-library/react-native"
 
 import { DAY_MS } from "@/lib/time/durations"
 import { createTestServices } from "@test/support/createTestServices"
-import { capturePerson, openPerson, press, renderApp, typeInto } from "@test/support/renderApp"
+import {
+  capturePerson,
+  getListedTexts,
+  openPerson,
+  press,
+  renderApp,
+  typeInto,
+} from "@test/support/renderApp"
 import { listStored, seedPeople } from "@test/support/seed"
 
 /** Three people, so that every free slot is used. Sam was met longest ago. */
@@ -49,8 +56,7 @@ test("the list sorts by the latest meeting", async () => {
   await meetSamAgain()
   await press("Back")
 
-  const names = screen.getAllByText(/^(Sam|Ana|Ben)$/).map(text => text.props.children)
-  expect(names).toEqual(["Sam", "Ana", "Ben"])
+  expect(getListedTexts(/^(Sam|Ana|Ben)$/)).toEqual(["Sam", "Ana", "Ben"])
 })
 
 test("search covers the note and place of a meeting", async () => {

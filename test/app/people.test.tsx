@@ -6,6 +6,7 @@ import { createTestServices } from "@test/support/createTestServices"
 import {
   advanceTime,
   capturePerson,
+  getListedTexts,
   openPerson,
   press,
   renderApp,
@@ -44,13 +45,8 @@ describe("the list", () => {
   test("people are under date headings, latest first", async () => {
     await renderWithSamples()
 
-    const texts = screen.getAllByText(/^(Today|This week|Dana Whitfield|Teo Marín)$/)
-    expect(texts.map(text => text.props.children)).toEqual([
-      "Today",
-      "Dana Whitfield",
-      "This week",
-      "Teo Marín",
-    ])
+    const texts = getListedTexts(/^(Today|This week|Dana Whitfield|Teo Marín)$/)
+    expect(texts).toEqual(["Today", "Dana Whitfield", "This week", "Teo Marín"])
   })
 
   test("5,000 people render only a screenful of rows", async () => {

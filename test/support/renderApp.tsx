@@ -77,3 +77,13 @@ export async function leaveAndReturn(services: TestServices, durationMs = 0) {
     services.appState.setStatus("active")
   })
 }
+
+/** The texts that match `pattern`, top to bottom. FlashList recycles rows, so tree order differs. */
+export function getListedTexts(pattern: RegExp) {
+  const rows = screen.getAllByText(pattern).map(text => {
+    let cell = text.parent
+    while (cell && cell.props.index === undefined) cell = cell.parent
+    return { text: String(text.props.children), index: Number(cell?.props.index) }
+  })
+  return rows.sort((first, second) => first.index - second.index).map(row => row.text)
+}

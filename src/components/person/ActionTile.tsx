@@ -24,7 +24,7 @@ export function ActionTile({
       aria-label={accessibilityLabel}
       disabled={disabled}
       className="min-h-16 flex-1 items-center gap-1 rounded-card bg-card px-1 py-2.5 active:opacity-60"
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
     >
       <Icon icon={icon} color="blue-label" size={22} />
       <Text

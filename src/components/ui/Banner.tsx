@@ -48,7 +48,7 @@ export function Banner({ icon, hue, message, action, dismissLabel, onDismiss }: 
           aria-label={action.label}
           accessibilityHint={message}
           className={mergeClasses(contentClasses, "active:opacity-60")}
-          onPress={() => action.onPress()}
+          onPress={() => void action.onPress()}
         >
           {content}
         </Pressable>

@@ -78,7 +78,7 @@ export function Button({
         disabled && "opacity-40",
         className
       )}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
     >
       {({ pressed }) =>
         isRaised ? (

@@ -66,7 +66,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
       className="min-h-11 max-w-full shrink justify-center active:opacity-60"
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
     >
       {pill}
     </Pressable>

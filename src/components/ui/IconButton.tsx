@@ -25,7 +25,7 @@ export function IconButton({ icon, label, color, disabled, className, onPress }:
         disabled && "opacity-40",
         className
       )}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
     >
       <Icon icon={icon} color={color} />
     </Pressable>

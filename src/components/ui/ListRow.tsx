@@ -71,7 +71,7 @@ export function ListRow({
           aria-checked={isChecked}
           disabled={disabled}
           className={mergeClasses(ROW_CLASSES, "active:bg-muted", disabled && "opacity-40")}
-          onPress={() => onPress()}
+          onPress={() => void onPress()}
         >
           {content}
           {role === "button" && <Icon icon={ChevronRight} color="muted-foreground" size={18} />}

@@ -42,6 +42,9 @@ export async function geocodePosition(services: Services, position: Position) {
 export async function labelPosition(services: Services, position: Position): Promise<PlaceDetails> {
   const typedPlace = await findNearbyTypedPlace(services, position)
   if (!typedPlace) return geocodePosition(services, position)
-  const { label, locality, country, source } = typedPlace
-  return { ...position, label, locality, country, source }
+  // A label typed offline, or before its own fix arrived, has no town yet.
+  const { locality, country } = typedPlace.country
+    ? typedPlace
+    : await geocodePosition(services, position).catch(() => typedPlace)
+  return { ...position, label: typedPlace.label, source: "manual", locality, country }
 }

@@ -19,7 +19,7 @@ function foldUnicode(text: string) {
     .replace(APOSTROPHE_PATTERN, "'")
     .normalize("NFKC")
     .toLowerCase()
-    .replace(LATIN_AND_GREEK_PATTERN, letters => deburr(letters))
+    .replace(LATIN_AND_GREEK_PATTERN, letters => deburr(letters.normalize("NFD")))
     .replace(HEBREW_AND_ARABIC_VOWEL_PATTERN, "")
     .replace(HYPHEN_PATTERN, "-")
     .replace(ZERO_WIDTH_PATTERN, "")

@@ -27,7 +27,7 @@ export function Backdrop({ onDismiss, children }: { onDismiss: () => void; child
         role="button"
         aria-label={t("common.close")}
         className="absolute inset-0 bg-scrim/50"
-        onPress={onDismiss}
+        onPress={() => void onDismiss()}
       />
       {children}
     </Animated.View>
