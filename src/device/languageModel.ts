@@ -1,5 +1,13 @@
 import type { LanguageModel } from "@/services/languageModel"
 
+import nativeModel from "../../modules/language-model"
+
 export function createLanguageModel(): LanguageModel {
-  throw new Error("Not implemented")
+  return {
+    isAvailable: async () => (await nativeModel?.isAvailable()) ?? false,
+    async generateText(instructions, prompt) {
+      if (!nativeModel) throw new Error("This platform has no LanguageModel module")
+      return nativeModel.generateText(instructions, prompt)
+    },
+  }
 }

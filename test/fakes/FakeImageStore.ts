@@ -4,6 +4,7 @@ export class FakeImageStore implements ImageStore {
   /** Base64 content by file name. */
   readonly files = new Map<string, string>()
   isFull = false
+  hasTemporaryFiles = false
 
   getUri(fileName: string) {
     const mimeType = fileName.endsWith(".png") ? "image/png" : "image/jpeg"
@@ -37,5 +38,9 @@ export class FakeImageStore implements ImageStore {
 
   async remove(fileName: string) {
     this.files.delete(fileName)
+  }
+
+  async removeTemporaryFiles() {
+    this.hasTemporaryFiles = false
   }
 }

@@ -1,3 +1,58 @@
-import type { SpeechRecognizer } from "@/services/speechRecognizer"
+import { delay } from "es-toolkit/promise"
 
-export class FakeSpeechRecognizer implements SpeechRecognizer {}
+import type { Recording, SpeechRecognizer } from "@/services/speechRecognizer"
+
+import { FakePermission } from "./FakePermission"
+
+const BUFFER_DURATION_MS = 100
+const SPEECH_LEVELS_DB = [-30, -18, -14, -22, -16, -27, -20, -13, -24]
+const ROOM_LEVEL_DB = -58
+
+export class FakeSpeechRecognizer implements SpeechRecognizer {
+  readonly permission = new FakePermission()
+  isOnDevice = true
+  transcript = "This is Dana."
+  /** How long the user talks before the room is quiet. */
+  speechDurationMs = 1000
+  transcriptionDelayMs = 0
+  failure: "none" | "recording" | "transcription" = "none"
+  startCount = 0
+  /** Recordings that have not been deleted. */
+  fileCount = 0
+
+  async isAvailable() {
+    return this.isOnDevice
+  }
+
+  requestPermission() {
+    return this.permission.request()
+  }
+
+  async startRecording(onLevel: (levelDb: number) => void): Promise<Recording> {
+    if (this.failure === "recording") throw new Error("The microphone is in use")
+    this.startCount += 1
+    this.fileCount += 1
+    let bufferIndex = 0
+    let isDisposed = false
+    const timer = setInterval(() => onLevel(this.getLevel(bufferIndex++)), BUFFER_DURATION_MS)
+
+    return {
+      transcribe: async () => {
+        clearInterval(timer)
+        if (this.transcriptionDelayMs > 0) await delay(this.transcriptionDelayMs)
+        if (this.failure === "transcription") throw new Error("The recognizer is busy")
+        return this.transcript
+      },
+      dispose: () => {
+        clearInterval(timer)
+        if (!isDisposed) this.fileCount -= 1
+        isDisposed = true
+      },
+    }
+  }
+
+  private getLevel(bufferIndex: number) {
+    if (bufferIndex * BUFFER_DURATION_MS >= this.speechDurationMs) return ROOM_LEVEL_DB
+    return SPEECH_LEVELS_DB[bufferIndex % SPEECH_LEVELS_DB.length] ?? ROOM_LEVEL_DB
+  }
+}

@@ -1,3 +1,0 @@
-import type { CameraProvider } from "@/services/cameraProvider"
-
-export class FakeCameraProvider implements CameraProvider {}
