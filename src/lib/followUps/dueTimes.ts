@@ -1,0 +1,49 @@
+import dayjs from "dayjs"
+
+import type { FollowUp } from "@/lib/records/types"
+import { countCalendarDays, type DateFormat } from "@/lib/time/dateFormat"
+
+export type DueTime = Pick<FollowUp, "dueAt" | "hasTime">
+
+const DEFAULT_HOUR = 9
+
+/** 09:00 on the day of `timestamp`. */
+export function getDefaultDueAt(timestamp: number) {
+  return +dayjs(timestamp).hour(DEFAULT_HOUR).startOf("hour")
+}
+
+/** The local time of day of `dueAt`, `dayCount` calendar days after the day of `origin`. */
+export function moveToDay(dueAt: number, origin: number, dayCount: number) {
+  const time = dayjs(dueAt)
+  return +dayjs(origin)
+    .add(dayCount, "day")
+    .hour(time.hour())
+    .minute(time.minute())
+    .startOf("minute")
+}
+
+export function getSnoozedDueAt(dueAt: number, now: number) {
+  return moveToDay(dueAt, Math.max(dueAt, now), 1)
+}
+
+/** The time that the picker starts at: the next full hour when 09:00 has passed today. */
+export function suggestDueAt(dueAt: number, now: number) {
+  if (dueAt > now || countCalendarDays(now, dueAt) !== 0) return dueAt
+  const nextHour = +dayjs(now).add(1, "hour").startOf("hour")
+  return Math.min(nextHour, +dayjs(now).endOf("day").startOf("minute"))
+}
+
+export function findDueError({ dueAt, hasTime }: DueTime, now: number) {
+  if (dueAt > now) return null
+  return !hasTime && countCalendarDays(now, dueAt) === 0 ? "timeRequired" : "past"
+}
+
+/** A follow-up without a time is overdue only after its day has ended. */
+export function isOverdue({ dueAt, hasTime }: DueTime, now: number) {
+  return dueAt <= now && (hasTime || countCalendarDays(now, dueAt) < 0)
+}
+
+/** "Friday" or "Friday, 18:00". */
+export function formatDueTime({ dueAt, hasTime }: DueTime, dateFormat: DateFormat) {
+  return hasTime ? dateFormat.formatDayAndTime(dueAt) : dateFormat.formatDay(dueAt)
+}
