@@ -1,0 +1,66 @@
+import { useScrollToTop } from "@react-navigation/native"
+import { FlashList, type FlashListRef } from "@shopify/flash-list"
+import { useRef } from "react"
+import { useTranslation } from "react-i18next"
+
+import { CardSegment } from "@/components/ui/CardSegment"
+import { SectionHeading } from "@/components/ui/SectionHeading"
+import type { AgendaItem } from "@/lib/followUps/agenda"
+import { mergeClasses } from "@/lib/theme/mergeClasses"
+
+import { BirthdayRow } from "./BirthdayRow"
+import { FollowUpRow } from "./FollowUpRow"
+
+/** The bottom padding lets the last row scroll clear of the Undo toast. */
+const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 88 }
+/** FlashList would otherwise hold its position and hide a new Overdue section at the top. */
+const POSITION_MAINTENANCE = { disabled: true }
+
+function getItemKey(item: AgendaItem) {
+  if (item.type === "heading") return `heading:${item.section}`
+  return item.type === "followUp" ? item.followUp.id : `birthday:${item.birthday.person.id}`
+}
+
+export function AgendaList({ items }: { items: AgendaItem[] }) {
+  const { t } = useTranslation()
+  const listRef = useRef<FlashListRef<AgendaItem>>(null)
+  useScrollToTop(listRef)
+
+  function renderItem({ item, index }: { item: AgendaItem; index: number }) {
+    if (item.type === "heading") {
+      return (
+        <SectionHeading
+          title={t(`followUps.sections.${item.section}`)}
+          className={mergeClasses(
+            index > 0 && "pt-4",
+            item.section === "overdue" && "text-red-label"
+          )}
+        />
+      )
+    }
+    return (
+      <CardSegment
+        isFirst={items[index - 1]?.type !== item.type}
+        isLast={items[index + 1]?.type !== item.type}
+      >
+        {item.type === "followUp" ? (
+          <FollowUpRow followUp={item.followUp} section={item.section} />
+        ) : (
+          <BirthdayRow birthday={item.birthday} />
+        )}
+      </CardSegment>
+    )
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={item => item.type}
+      contentContainerStyle={CONTENT_STYLE}
+      maintainVisibleContentPosition={POSITION_MAINTENANCE}
+    />
+  )
+}

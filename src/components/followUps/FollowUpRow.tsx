@@ -1,0 +1,94 @@
+import AlarmClock from "lucide-react-native/icons/alarm-clock"
+import Check from "lucide-react-native/icons/check"
+import { useTranslation } from "react-i18next"
+import { Pressable, useWindowDimensions, View } from "react-native"
+
+import { Chip } from "@/components/ui/Chip"
+import { Icon } from "@/components/ui/Icon"
+import { IconButton } from "@/components/ui/IconButton"
+import { Text } from "@/components/ui/Text"
+import { useDateFormat } from "@/hooks/useDateFormat"
+import { useOpenPerson } from "@/hooks/useOpenPerson"
+import type { DueSection } from "@/lib/followUps/agenda"
+import { formatDueTime } from "@/lib/followUps/dueTimes"
+import { useRecordStore } from "@/lib/records/store"
+import type { FollowUp } from "@/lib/records/types"
+import { mergeClasses } from "@/lib/theme/mergeClasses"
+
+import { useFollowUpActions } from "./useFollowUpActions"
+
+/** Below this width at the default text size, Snooze is only an icon. */
+const MIN_WIDTH_FOR_LABEL = 360
+
+export function FollowUpRow({ followUp, section }: { followUp: FollowUp; section: DueSection }) {
+  const { t } = useTranslation()
+  const dateFormat = useDateFormat()
+  const openPerson = useOpenPerson()
+  const { markDone, snoozeOneDay } = useFollowUpActions()
+  const { width, fontScale } = useWindowDimensions()
+  const { label, personId } = followUp
+  const name = useRecordStore(records => records.people.get(personId)?.name)
+  const isOverdue = section === "overdue"
+  const dueText =
+    section === "today" && followUp.hasTime
+      ? dateFormat.formatTime(followUp.dueAt)
+      : formatDueTime(followUp, dateFormat)
+  const spokenDueText = isOverdue ? t("followUps.overdueSince", { time: dueText }) : dueText
+
+  return (
+    <View className="flex-row items-center pl-1.5 pr-3.5">
+      <Pressable
+        role="button"
+        aria-label={t("followUps.doneItem", { label })}
+        className="size-11 items-center justify-center"
+        onPress={() => markDone(followUp)}
+      >
+        {({ pressed }) => (
+          <View
+            className={mergeClasses(
+              "size-[26px] items-center justify-center rounded-full border-2",
+              isOverdue ? "border-red-label" : "border-muted-foreground",
+              pressed && "border-green-fill bg-green-fill"
+            )}
+          >
+            {pressed && <Icon icon={Check} color="on-fill" size={16} strokeWidth={3} />}
+          </View>
+        )}
+      </Pressable>
+      <Pressable
+        role="button"
+        aria-label={`${label}, ${name}, ${spokenDueText}`}
+        className="flex-1 py-2.5 pl-1 pr-2 active:opacity-60"
+        onPress={() => openPerson(personId)}
+      >
+        <Text className="font-bold">{label}</Text>
+        <Text className="text-[14px] leading-[19px] text-muted-foreground">
+          {name} ·{" "}
+          <Text
+            className={mergeClasses(
+              "text-[14px] leading-[19px]",
+              isOverdue ? "font-bold text-red-label" : "text-muted-foreground"
+            )}
+          >
+            {dueText}
+          </Text>
+        </Text>
+      </Pressable>
+      {width / fontScale < MIN_WIDTH_FOR_LABEL ? (
+        <IconButton
+          icon={AlarmClock}
+          label={t("followUps.snoozeItem", { label })}
+          className="rounded-full bg-muted"
+          onPress={() => snoozeOneDay(followUp)}
+        />
+      ) : (
+        <Chip
+          icon={AlarmClock}
+          label={t("followUps.snooze")}
+          accessibilityLabel={t("followUps.snoozeItem", { label })}
+          onPress={() => snoozeOneDay(followUp)}
+        />
+      )}
+    </View>
+  )
+}
