@@ -1,10 +1,15 @@
+import { PersonGate } from "@/components/person/PersonGate"
+import { PictureViewer } from "@/components/pictures/PictureViewer"
 import { Screen } from "@/components/ui/Screen"
-import { StackHeader } from "@/components/ui/StackHeader"
+import type { ScreenProps } from "@/navigation/routes"
 
-export function PictureScreen() {
+export function PictureScreen({ route }: ScreenProps<"Picture">) {
+  const { personId, field } = route.params
   return (
-    <Screen>
-      <StackHeader title="Picture" />
+    <Screen isFullWidth>
+      <PersonGate personId={personId}>
+        {({ person }) => <PictureViewer person={person} field={field} />}
+      </PersonGate>
     </Screen>
   )
 }
