@@ -1,10 +1,14 @@
+import { PersonGate } from "@/components/person/PersonGate"
+import { EditPlaceForm } from "@/components/places/EditPlaceForm"
 import { Screen } from "@/components/ui/Screen"
-import { StackHeader } from "@/components/ui/StackHeader"
+import type { ScreenProps } from "@/navigation/routes"
 
-export function EditPlaceScreen() {
+export function EditPlaceScreen({ route }: ScreenProps<"EditPlace">) {
   return (
     <Screen>
-      <StackHeader title="EditPlace" />
+      <PersonGate personId={route.params.personId}>
+        {entry => <EditPlaceForm entry={entry} />}
+      </PersonGate>
     </Screen>
   )
 }

@@ -1,3 +1,8 @@
 import type { MapProvider } from "@/services/mapProvider"
 
-export class FakeMapProvider implements MapProvider {}
+import { FakeMapView } from "./FakeMapView"
+
+export class FakeMapProvider implements MapProvider {
+  isAvailable = true
+  readonly MapView = FakeMapView
+}

@@ -4,47 +4,116 @@ import { View } from "react-native"
 
 import { BackupSuggestion } from "@/components/backup/BackupSuggestion"
 import { CaptureTile } from "@/components/capture/CaptureTile"
+import { FoldersView } from "@/components/folders/FoldersView"
+import { PeopleMapView } from "@/components/map/PeopleMapView"
+import { NearYouCard } from "@/components/places/NearYouCard"
+import { PlacesView } from "@/components/places/PlacesView"
+import { LoadingState } from "@/components/ui/LoadingState"
 import { SearchField } from "@/components/ui/SearchField"
+import { SegmentedControl } from "@/components/ui/SegmentedControl"
 import { TabHeader } from "@/components/ui/TabHeader"
+import { useOnForeground } from "@/hooks/useOnForeground"
+import { useServices } from "@/hooks/useServices"
 import { selectEntries } from "@/lib/people/entries"
 import { prepareSearch, searchEntries } from "@/lib/people/search"
+import { refreshUserPosition } from "@/lib/places/nearby"
 import { useRecordStore } from "@/lib/records/store"
 
 import { AllPeopleView } from "./AllPeopleView"
 import { NoPeople } from "./NoPeople"
+import { PeopleMenuButton } from "./PeopleMenuButton"
+import { SelectionActions } from "./SelectionActions"
+import { SelectionHeader } from "./SelectionHeader"
+import { usePeopleSelection } from "./usePeopleSelection"
+
+const VIEWS = ["all", "folders", "places", "map"] as const
+
+const ALL_VIEW_HEADER = (
+  <>
+    <NearYouCard />
+    <BackupSuggestion />
+  </>
+)
+
+/** A hook of its own, so that the result keeps its identity while the inputs do. */
+function useSearch(query: string) {
+  const entries = useRecordStore(selectEntries)
+  return { entries, matches: searchEntries(entries, query) }
+}
 
 export function PeopleBrowser() {
   const { t } = useTranslation()
-  const entries = useRecordStore(selectEntries)
+  const services = useServices()
+  const isComplete = useRecordStore(state => state.isComplete)
   const [typedQuery, setTypedQuery] = useState("")
-  // The field updates first, and the list follows when the thread is free.
+  const [chosenView, setChosenView] = useState<(typeof VIEWS)[number]>("all")
+  // The controls update first, and the content follows when the thread is free.
   const query = useDeferredValue(typedQuery)
-  const matches = searchEntries(entries, query)
+  const view = useDeferredValue(chosenView)
+  const { entries, matches } = useSearch(query)
+  const selection = usePeopleSelection(entries)
+  const isSelecting = selection.selectedIds !== null
+  const hasPeople = entries.length > 0
+
+  useOnForeground(() => refreshUserPosition(services))
+
+  function startSelecting() {
+    setChosenView("all")
+    selection.start()
+  }
+
+  function renderView() {
+    if (view === "all") {
+      return (
+        <AllPeopleView
+          entries={entries}
+          query={query}
+          matches={matches}
+          header={ALL_VIEW_HEADER}
+          selection={selection}
+        />
+      )
+    }
+    if (!isComplete) return <LoadingState />
+    if (view === "folders") {
+      return <FoldersView matches={matches} query={query} onShowAll={() => setChosenView("all")} />
+    }
+    if (view === "places") return <PlacesView matches={matches} query={query} />
+    return (
+      <PeopleMapView matches={matches} query={query} onShowPlaces={() => setChosenView("places")} />
+    )
+  }
 
   return (
     <>
-      <TabHeader title={t("tabs.People")} />
-      {entries.length === 0 ? (
-        <NoPeople />
+      {isSelecting ? (
+        <SelectionHeader selection={selection} entries={matches} />
       ) : (
-        <>
-          <View className="gap-3 px-4 pb-3">
-            <SearchField
-              value={typedQuery}
-              placeholder={t("people.searchPlaceholder")}
-              onChangeText={setTypedQuery}
-              onFocus={() => prepareSearch(entries)}
-            />
-          </View>
-          <AllPeopleView
-            entries={entries}
-            query={query}
-            matches={matches}
-            header={<BackupSuggestion />}
-          />
-        </>
+        <TabHeader title={t("tabs.People")}>
+          <PeopleMenuButton onSelectPeople={hasPeople ? startSelecting : undefined} />
+        </TabHeader>
       )}
-      <CaptureTile />
+      {hasPeople && (
+        <View className="gap-3 px-4 pb-3">
+          <SearchField
+            value={typedQuery}
+            placeholder={t("people.searchPlaceholder")}
+            onChangeText={setTypedQuery}
+            onFocus={() => prepareSearch(entries)}
+          />
+          <SegmentedControl
+            label={t("browse.viewSwitch")}
+            options={VIEWS.map(value => ({ value, label: t(`browse.views.${value}`) }))}
+            value={chosenView}
+            onChange={nextView => {
+              if (nextView !== "all") selection.stop()
+              setChosenView(nextView)
+            }}
+          />
+        </View>
+      )}
+      {hasPeople ? renderView() : <NoPeople />}
+      {isSelecting ? <SelectionActions selection={selection} /> : <CaptureTile />}
     </>
   )
 }

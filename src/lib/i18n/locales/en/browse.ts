@@ -6,6 +6,8 @@ export const browse = {
   knownSummary_one: "{{count}} person · {{knownCount}} known",
   knownSummary_other: "{{count}} people · {{knownCount}} known",
   knownProgress: "Names known",
+  namesAndMore_one: "{{names}} and {{count}} more",
+  namesAndMore_other: "{{names}} and {{count}} more",
   matchCount_one: "{{count}} match",
   matchCount_other: "{{count}} matches",
 } as const
@@ -15,6 +17,7 @@ export const selection = {
   cancel: "Stop selecting",
   count_one: "{{count}} selected",
   count_other: "{{count}} selected",
+  delete: "Delete selected people",
   selectAll: "Select all",
   selectNone: "Select none",
 } as const
@@ -26,6 +29,8 @@ export const folders = {
   count_other: "{{count}} folders",
   change: "Change folders: {{names}}",
   addTo: "Add to folder",
+  addToNamed: "Add to {{name}}",
+  addExisting: "Add from your notebook",
   added_one: "Added {{count}} person to {{name}}",
   added_other: "Added {{count}} people to {{name}}",
   removeFrom: "Remove from folder",
@@ -42,6 +47,9 @@ export const folders = {
   actions: "More actions for {{name}}",
   exportPdf: "Export PDF",
   managerFooter: "Deleting a folder keeps its people.",
+  noMatches: "No match in any folder",
+  showMatches_one: "Show {{count}} match in All",
+  showMatches_other: "Show {{count}} matches in All",
   missing: "This folder no longer exists",
   delete: {
     label: "Delete folder",
@@ -68,7 +76,7 @@ export const places = {
     title: "Where you met",
     hint: "This changes the place for {{name}} only.",
     moveHint: "Move the map to position the pin",
-    addPin: "Add a pin",
+    choose: "Choose on the map",
     removePin: "Remove pin",
     noPin: "No pin",
     noPinMessage: "With a pin, {{name}} shows on the map and when you’re nearby.",
@@ -77,16 +85,16 @@ export const places = {
 } as const
 
 export const map = {
-  label: "Map",
   fitAll: "Show everyone",
   myLocation: "My location",
-  zoomIn: "Zoom in",
-  zoomOut: "Zoom out",
+  youAreHere: "You are here",
+  backToMap: "Back to the map",
+  noMatches: "No one on the map matches.",
   cluster_one: "{{name}} and {{count}} other",
   cluster_other: "{{name}} and {{count}} others",
   unavailable: "The map isn’t available, so here are your places.",
   offline: "You’re offline, so parts of the map may be missing.",
-  showList: "Show places",
+  showPlaces: "Show places",
   empty: {
     title: "No pins yet",
     message: "People you add with location on appear here. You can also add a pin on their page.",
@@ -101,12 +109,11 @@ export const map = {
 export const nearYou = {
   title: "Near you",
   titleAt: "Near you · {{label}}",
-  namesAndMore_one: "{{names}} and {{count}} more",
-  namesAndMore_other: "{{names}} and {{count}} more",
   distance: "{{distanceM}} m away",
   here: "Right here",
   empty: {
     title: "No one near you",
     message: "When you’re back where you met someone, their name appears here.",
+    action: "See everyone",
   },
 } as const

@@ -1,0 +1,75 @@
+import { FlashList } from "@shopify/flash-list"
+import { clamp } from "es-toolkit/math"
+import Plus from "lucide-react-native/icons/plus"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { Pressable, useWindowDimensions, View } from "react-native"
+
+import { LIST_PROPS } from "@/components/people/listProps"
+import { Icon } from "@/components/ui/Icon"
+import { Text } from "@/components/ui/Text"
+import type { FolderGroup } from "@/lib/folders/selectors"
+
+import { FolderCard } from "./FolderCard"
+import { openFolderNameSheet } from "./FolderNameSheet"
+
+const MIN_COLUMN_WIDTH = 155
+const MAX_COLUMN_COUNT = 3
+/** With the 6 points of padding on each side of a cell, this gives the screen's 16. */
+const CONTENT_STYLE = { paddingHorizontal: 10, paddingBottom: 8 }
+
+function NewFolderCard() {
+  const { t } = useTranslation()
+  return (
+    <Pressable
+      role="button"
+      aria-label={t("folders.new")}
+      className="min-h-[130px] flex-1 flex-row items-center justify-center gap-1.5 rounded-card border-2 border-dashed border-muted-foreground p-2 active:opacity-60"
+      onPress={() => openFolderNameSheet()}
+    >
+      <Icon icon={Plus} color="muted-foreground" size={18} />
+      <Text className="shrink font-bold text-muted-foreground">{t("folders.new")}</Text>
+    </Pressable>
+  )
+}
+
+export function FolderGrid({
+  groups,
+  isSearching,
+}: {
+  groups: FolderGroup[]
+  isSearching: boolean
+}) {
+  const { fontScale } = useWindowDimensions()
+  const [width, setWidth] = useState(0)
+  const columnCount = clamp(Math.floor(width / fontScale / MIN_COLUMN_WIDTH), 1, MAX_COLUMN_COUNT)
+  const items: (FolderGroup | "new")[] = isSearching ? groups : [...groups, "new"]
+
+  return (
+    <View
+      className="flex-1"
+      // A screen that is hidden may report a width of zero.
+      onLayout={event => setWidth(event.nativeEvent.layout.width || width)}
+    >
+      {width > 0 && (
+        <FlashList
+          {...LIST_PROPS}
+          contentContainerStyle={CONTENT_STYLE}
+          data={items}
+          numColumns={columnCount}
+          keyExtractor={item => (item === "new" ? item : item.folder.id)}
+          getItemType={item => typeof item}
+          renderItem={({ item }) => (
+            <View className="grow flex-row px-1.5 pb-3">
+              {item === "new" ? (
+                <NewFolderCard />
+              ) : (
+                <FolderCard group={item} isSearching={isSearching} />
+              )}
+            </View>
+          )}
+        />
+      )}
+    </View>
+  )
+}

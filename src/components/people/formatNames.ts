@@ -1,0 +1,15 @@
+import type { TFunction } from "i18next"
+
+import type { PersonEntry } from "@/lib/people/entries"
+
+const MAX_NAME_COUNT = 3
+
+/** "Teo, Dana, Sam and 2 more" */
+export function formatNames(t: TFunction, entries: PersonEntry[]) {
+  const names = entries
+    .slice(0, MAX_NAME_COUNT)
+    .map(entry => entry.person.name)
+    .join(", ")
+  const count = entries.length - MAX_NAME_COUNT
+  return count > 0 ? t("browse.namesAndMore", { names, count }) : names
+}
