@@ -1,15 +1,15 @@
 import type { Billing } from "@/services/billing"
 
-import BillingModule from "../../modules/billing"
+import nativeModule from "../../modules/billing"
 
 export function createBilling(): Billing {
   return {
-    getStatus: () => BillingModule.getStatus(),
-    getPrice: () => BillingModule.getPrice(),
-    buy: () => BillingModule.buy(),
-    restore: () => BillingModule.restore(),
+    getStatus: () => nativeModule.getStatus(),
+    getPrice: () => nativeModule.getPrice(),
+    buy: () => nativeModule.buy(),
+    restore: () => nativeModule.restore(),
     subscribe(listener) {
-      const subscription = BillingModule.addListener("onStatusChange", listener)
+      const subscription = nativeModule.addListener("onStatusChange", listener)
       return () => subscription.remove()
     },
   }

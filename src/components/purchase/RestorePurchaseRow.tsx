@@ -20,7 +20,7 @@ export function RestorePurchaseRow() {
       label={t("purchase.restore")}
       value={activeRequest ? t("purchase.restoring") : undefined}
       disabled={!!activeRequest}
-      onPress={() => startRequest("restore")}
+      onPress={() => void startRequest("restore")}
     />
   )
 }

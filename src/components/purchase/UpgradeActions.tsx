@@ -45,7 +45,7 @@ export function UpgradeActions() {
           }
           isLoading={price.status === "loading" || activeRequest === "buy"}
           disabled={activeRequest === "restore"}
-          onPress={() => startRequest("buy")}
+          onPress={() => void startRequest("buy")}
         />
       )}
       <Button
@@ -54,7 +54,7 @@ export function UpgradeActions() {
         label={t("purchase.restore")}
         isLoading={activeRequest === "restore"}
         disabled={activeRequest === "buy"}
-        onPress={() => startRequest("restore")}
+        onPress={() => void startRequest("restore")}
       />
     </View>
   )
