@@ -16,11 +16,7 @@ import { setTimeZone } from "@test/setup/setTimeZone"
 
 import { createNotifier } from "./notifier"
 
-jest.mock("@notifee/react-native", () => {
-  const mock = jest.requireActual("@notifee/react-native/jest-mock")
-  Object.assign(mock.default, { getTriggerNotifications: jest.fn() })
-  return mock
-})
+jest.mock("@notifee/react-native", () => jest.requireActual("@notifee/react-native/jest-mock"))
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock")
 )
@@ -186,6 +182,19 @@ describe("on Android", () => {
     emulateAndroid()
     expect(createNotifier().pendingLimit).toBe(50)
   })
+
+  test.each([
+    { id: "default", expected: QUIZ },
+    { id: "got", expected: null },
+  ])(
+    "a launch by the action $id has the matching initial notification",
+    async ({ id, expected }) => {
+      emulateAndroid()
+      const { notifier, notification } = await schedule()
+      mockedNotifee.getInitialNotification.mockResolvedValue({ notification, pressAction: { id } })
+      expect(await notifier.getInitialNotification()).toEqual(expected)
+    }
+  )
 
   test("the system's group summary is not listed as delivered", async () => {
     const { notifier, notification, trigger } = await schedule()

@@ -219,7 +219,9 @@ export function createNotifier(): Notifier {
     async getInitialNotification() {
       // iOS replays the tap as a PRESS event, and under scenes has no initial notification.
       if (Platform.OS !== "android") return null
-      return decodeNotification((await notifee.getInitialNotification())?.notification)
+      const initial = await notifee.getInitialNotification()
+      const isAnswer = ANSWER_ACTION_IDS.some(id => id === initial?.pressAction?.id)
+      return isAnswer ? null : decodeNotification(initial?.notification)
     },
   }
 }

@@ -41,7 +41,7 @@ export function FollowUpRow({ followUp, section }: { followUp: FollowUp; section
         role="button"
         aria-label={t("followUps.doneItem", { label })}
         className="size-11 items-center justify-center"
-        onPress={() => markDone(followUp)}
+        onPress={() => void markDone(followUp)}
       >
         {({ pressed }) => (
           <View

@@ -1,8 +1,9 @@
 import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { Pressable, View } from "react-native"
 
 import { Chip } from "@/components/ui/Chip"
+import { Icon } from "@/components/ui/Icon"
 import { openOverlay } from "@/components/ui/overlay/overlayStore"
 import { Text } from "@/components/ui/Text"
 import { reportFailure } from "@/components/ui/toast/showToast"
@@ -15,7 +16,7 @@ type IntervalChipsProps = {
   onChange: (offsetMin: number, isSelected: boolean) => Promise<unknown>
 }
 
-/** The presets, the chosen custom intervals, and a chip that adds another. */
+/** The presets, the chosen custom intervals, and a button that adds another. */
 export function IntervalChips({ offsetsMin, onChange }: IntervalChipsProps) {
   const { t } = useTranslation()
 
@@ -43,12 +44,16 @@ export function IntervalChips({ offsetsMin, onChange }: IntervalChipsProps) {
             />
           )
         })}
-        <Chip
-          icon={Plus}
-          label={t("reminders.custom.chip")}
-          accessibilityLabel={t("reminders.custom.title")}
+        <Pressable
+          role="button"
+          aria-label={t("reminders.custom.title")}
+          className="min-h-11 w-11 justify-center active:opacity-60"
           onPress={openCustomInterval}
-        />
+        >
+          <View className="h-9 items-center justify-center rounded-full bg-muted">
+            <Icon icon={Plus} size={18} />
+          </View>
+        </Pressable>
       </View>
     </View>
   )

@@ -18,13 +18,13 @@ export const notifications = {
   setup: {
     title: "Let Namepeg remind you",
     message:
-      "A reminder can show your cues, such as the hook and the place. Anyone who sees your lock screen could read them.",
+      "You’ll get a notification when it’s time to recall a name. It can show your cues, which anyone who sees your lock screen could read.",
     showCues: "Show cues",
     keepPrivate: "Keep private",
     banner: "Reminders aren’t set up yet.",
     start: "Set up",
   },
-  denied: "Notifications are off, so reminders won’t arrive.",
+  denied: "Reminders need notifications turned on.",
   inexact: "This reminder may arrive late.",
   allowExact: "Allow exact times",
 } as const
@@ -51,7 +51,6 @@ export const reminders = {
   },
   privateHint: "Details are hidden in notifications, so tap one to see who it is about.",
   custom: {
-    chip: "Custom",
     title: "Custom interval",
     count: "Number",
     unit: "Unit",
@@ -86,7 +85,7 @@ export const followUps = {
   defaultTime: "Otherwise at {{time}}",
   dueErrors: {
     timeRequired: "{{time}} has already passed today. Choose a time.",
-    past: "That has already passed. Choose a later date or time.",
+    past: "That has already passed. Choose a later time.",
   },
   sections: {
     overdue: "Overdue",
