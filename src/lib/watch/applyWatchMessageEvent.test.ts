@@ -2,6 +2,7 @@ import { processNativeEvents } from "@/lib/launch/processNativeEvents"
 import { deletePeople } from "@/lib/people/deletePeople"
 import { updatePerson } from "@/lib/people/updatePerson"
 import { readRecords, writeRecords } from "@/lib/records/access"
+import { registerBackgroundHandlers } from "@/lib/reminders/registerBackgroundHandlers"
 import { updateSettings } from "@/lib/settings/store"
 import { resetAllStores } from "@test/setup/resetAllStores"
 import { createTestServices, type TestServices } from "@test/support/createTestServices"
@@ -31,6 +32,13 @@ async function listNames() {
   return (await listStored(services, "people")).map(person => person.name)
 }
 
+function receiveInBackgroundLaunch(message: object) {
+  resetAllStores()
+  services.watchChannel.receiveMessage(JSON.stringify(message))
+  registerBackgroundHandlers(services)
+  return services.backgroundTasks.runTask()
+}
+
 function renameOnPhone(time: number) {
   services.clock.setNow(time)
   return updatePerson(services, id, { name: "Inés R." })
@@ -55,8 +63,7 @@ describe("a new capture", () => {
 
   test("gets the stored default reminders in a background launch", async () => {
     await updateSettings(services, { defaultOffsetsMin: [30], defaultMode: "show" })
-    resetAllStores()
-    await receiveFromWatch(services, firstRevision)
+    await receiveInBackgroundLaunch(firstRevision)
 
     expect(await listStored(services, "reminderPlans")).toMatchObject([
       { personId: id, offsetsMin: [30], mode: "show" },
@@ -66,8 +73,7 @@ describe("a new capture", () => {
   test("is answered with the stored lock and entitlement in a background launch", async () => {
     await updateSettings(services, { lockEnabled: true })
     await seedPurchase(services)
-    resetAllStores()
-    await receiveFromWatch(services, firstRevision)
+    await receiveInBackgroundLaunch(firstRevision)
 
     expect(getPublishedSnapshot(services)).toMatchObject({ people: [], freeSlots: null })
   })

@@ -1,7 +1,5 @@
 import { labelPendingPlaces } from "@/lib/places/labelPendingPlaces"
-import { loadEntitlement } from "@/lib/purchase/entitlement"
 import { writeRecords } from "@/lib/records/access"
-import { loadSettings } from "@/lib/settings/store"
 import type { Services } from "@/services"
 import type { NativeEvent } from "@/services/nativeEventQueue"
 
@@ -10,7 +8,10 @@ import { parseCaptureMessage, type Capture } from "./messages"
 import { publishSnapshot } from "./publishSnapshot"
 import { storeCapture } from "./storeCapture"
 
-/** Rejects when a write fails, so that the event stays queued and is applied again. */
+/**
+ * The settings and the entitlement must be loaded: their defaults would ignore the app lock.
+ * Rejects when a write fails, so that the event stays queued and is applied again.
+ */
 export async function applyWatchMessageEvent(services: Services, event: NativeEvent) {
   let capture: Capture
   try {
@@ -20,8 +21,6 @@ export async function applyWatchMessageEvent(services: Services, event: NativeEv
     return writeRecords(services, writer => storeInvalidMessage(writer, message))
   }
 
-  // In a background launch the stores hold defaults, which would ignore the app lock.
-  await Promise.all([loadSettings(services), loadEntitlement(services)])
   await storeCapture(services, capture)
   // Also for a duplicate: it shows that the watch has not received the acknowledgement.
   await publishSnapshot(services)
