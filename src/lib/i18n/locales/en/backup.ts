@@ -44,7 +44,6 @@ export const restore = {
     message: "Choose a Namepeg backup file. You’ll see what’s in it before anything changes.",
   },
   chooseFile: "Choose a file",
-  chooseAnotherFile: "Choose another file",
   reading: "Checking the backup…",
   applying: "Restoring…",
   backupDate: "Backup from {{date}}, {{time}}",
@@ -57,16 +56,21 @@ export const restore = {
       "Replace removes everything on this device, then restores the backup and its settings. Your app lock, notification privacy and purchase stay as they are.",
   },
   changes: {
-    added: "Added",
-    updated: "Changed to the backup’s version",
-    unchanged: "Unchanged",
-    removed: "Removed",
+    added_one: "{{count}} person will be added",
+    added_other: "{{count}} people will be added",
+    updated_one: "{{count}} person will get the backup’s version",
+    updated_other: "{{count}} people will get the backup’s version",
+    unchanged_one: "{{count}} person keeps the same details",
+    unchanged_other: "{{count}} people keep the same details",
+    removed_one: "{{count}} person will be removed",
+    removed_other: "{{count}} people will be removed",
   },
-  nobody: "No one",
   moreNames_one: "{{names}} and {{count}} other",
   moreNames_other: "{{names}} and {{count}} others",
   confirmReplace: {
     title: "Replace everything on this device?",
+    foldersOnly:
+      "Your folders are removed. Only what’s in the backup comes back. This can’t be undone.",
     message_one:
       "The {{count}} person here is removed, with their pictures, reminders and follow-ups, and so are your folders. Only what’s in the backup comes back. This can’t be undone.",
     message_other:
