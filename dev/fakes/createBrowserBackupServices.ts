@@ -1,9 +1,5 @@
 import type { PdfRequest } from "@/services/pdfRenderer"
-import {
-  FakeDocumentTransfer,
-  type PickedFile,
-  type SharedFile,
-} from "@test/fakes/FakeDocumentTransfer"
+import { FakeDocumentTransfer, type SharedFile } from "@test/fakes/FakeDocumentTransfer"
 import { FakePdfRenderer } from "@test/fakes/FakePdfRenderer"
 
 const PRINT_FRAME_ID = "print-frame"
@@ -14,7 +10,7 @@ async function downloadFile({ name, text }: SharedFile) {
   URL.revokeObjectURL(href)
 }
 
-async function showFileInput(): Promise<PickedFile | null> {
+async function showFileInput() {
   const input = Object.assign(document.createElement("input"), { type: "file" })
   await new Promise(resolve => {
     input.addEventListener("change", resolve)
@@ -22,7 +18,7 @@ async function showFileInput(): Promise<PickedFile | null> {
     input.click()
   })
   const file = input.files?.[0]
-  return file ? { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) } : null
+  return file ? new Uint8Array(await file.arrayBuffer()) : null
 }
 
 function printHtml({ html }: PdfRequest) {

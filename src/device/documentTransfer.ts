@@ -13,10 +13,9 @@ import {
 /** expo-document-picker and expo-print leave their files in the last two. */
 const TEMPORARY_DIRECTORY_NAMES = [OUTGOING_DIRECTORY_NAME, "DocumentPicker", "Print"]
 
-function toIncomingFile(file: File, name: string): IncomingFile {
+function toIncomingFile(file: File): IncomingFile {
   let handle: FileHandle | null = null
   return {
-    name,
     byteCount: file.size,
     async read(maxByteCount) {
       handle ??= file.open(FileMode.ReadOnly)
@@ -47,7 +46,7 @@ export function createDocumentTransfer(): DocumentTransfer {
       // Providers disagree on the MIME type of JSON, so the caller validates the content.
       const result = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: true })
       const asset = result.assets?.[0]
-      return asset ? toIncomingFile(new File(asset.uri), asset.name) : null
+      return asset ? toIncomingFile(new File(asset.uri)) : null
     },
     async removeTemporaryFiles() {
       for (const name of TEMPORARY_DIRECTORY_NAMES) {

@@ -13,7 +13,6 @@ export interface OutgoingTextFile extends OutgoingFile {
 
 /** The app's own copy of a file that the user picked. */
 export interface IncomingFile {
-  name: string
   byteCount: number
   /** Returns up to `maxByteCount` of the next bytes, and none at the end of the file. */
   read(maxByteCount: number): Promise<Uint8Array>

@@ -1,7 +1,5 @@
 import type { DocumentTransfer, IncomingFile, OutgoingTextFile } from "@/services/documentTransfer"
 
-export type PickedFile = { name: string; bytes: Uint8Array }
-
 export type SharedFile = { name: string; text: string }
 
 export class FakeDocumentTransfer implements DocumentTransfer {
@@ -10,14 +8,14 @@ export class FakeDocumentTransfer implements DocumentTransfer {
   readonly sharedFiles: SharedFile[] = []
   isFull = false
   /** Stands for the document picker. By default the user cancels. */
-  showPicker: () => Promise<PickedFile | null> = async () => null
+  showPicker: () => Promise<Uint8Array | null> = async () => null
   /** Stands for the share sheet. */
   showShareSheet: (file: SharedFile) => Promise<unknown> = async file => this.sharedFiles.push(file)
 
   /** Makes the user pick a file with `content` from now on. */
-  setPickedFile(content: string | Uint8Array, name = "backup.json") {
+  setPickedFile(content: string | Uint8Array) {
     const bytes = typeof content === "string" ? new TextEncoder().encode(content) : content
-    this.showPicker = async () => ({ name, bytes })
+    this.showPicker = async () => bytes
   }
 
   async createJsonFile(fileName: string) {
@@ -35,13 +33,12 @@ export class FakeDocumentTransfer implements DocumentTransfer {
   }
 
   async pickFile() {
-    const pickedFile = await this.showPicker()
-    if (!pickedFile) return null
+    const bytes = await this.showPicker()
+    if (!bytes) return null
     let offset = 0
     const file: IncomingFile = {
-      name: pickedFile.name,
-      byteCount: pickedFile.bytes.length,
-      read: async maxByteCount => pickedFile.bytes.subarray(offset, (offset += maxByteCount)),
+      byteCount: bytes.length,
+      read: async maxByteCount => bytes.subarray(offset, (offset += maxByteCount)),
       remove: async () => void this.temporaryFiles.delete(file),
     }
     this.temporaryFiles.add(file)
