@@ -1,7 +1,7 @@
 import { InvalidBackupError } from "./errors"
 
 const ISO_TIME_PATTERN =
-  /^((?:\d{4}|[+-]\d{6})-\d\d-\d\d)T(\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?:Z|([+-]\d\d)(?::?(\d\d))?)$/i
+  /^((?:\d{4}|[+-]\d{6})-\d\d-\d\d)[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?:Z|([+-]\d\d)(?::?(\d\d))?)$/i
 
 /** `Date.parse` turns 30 February into 2 March. */
 function isCalendarDate(date: string) {

@@ -43,6 +43,7 @@ test.each([
     "without its null fields",
     JSON.stringify(JSON.parse(BACKUP_V1_TEXT), (_key, value) => value ?? undefined),
   ],
+  ["with a space in its times", BACKUP_V1_TEXT.replaceAll("T18:30", " 18:30")],
   ["with times in another zone", BACKUP_V1_TEXT.replaceAll("18:30:00.000Z", "20:30+0200")],
   [
     "with unknown fields",

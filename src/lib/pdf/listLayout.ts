@@ -22,6 +22,10 @@ const COLUMN_GAP_PX = 10
 /** A taller note goes under its row at full width, so that the longest one still fits a page. */
 const MAX_NOTE_CELL_HEIGHT_PX = 6 * LINE_HEIGHT_PX
 
+/** A note of so many lines that it is taller than this loses its line breaks. */
+const MAX_NOTE_HEIGHT_PX = 45 * LINE_HEIGHT_PX
+const FULL_NOTE_WIDTH = 1 - COLUMN_WIDTHS.picture
+
 const STYLE = `
   th, td { padding: ${PADDING_PX}px ${COLUMN_GAP_PX}px ${PADDING_PX}px 0; text-align: left; vertical-align: top }
   th { border-bottom: 2px solid #2557e0; color: #1c44b3 }
@@ -56,9 +60,12 @@ function buildRow(person: PrintedPerson): Row {
   const html = `<tr>${cells.map(cell => `<td>${cell}</td>`).join("")}</tr>`
   const heightPx = contentHeightPx + 2 * PADDING_PX + 1
   if (!isNoteLong) return { html, heightPx }
+
+  const fitsPage = estimateCellHeight(person.note, FULL_NOTE_WIDTH) <= MAX_NOTE_HEIGHT_PX
+  const longNote = fitsPage ? person.note : person.note.replace(/\s+/g, " ")
   return {
-    html: `${html}<tr><td></td><td colspan="${TEXT_COLUMNS.length}">${buildTextHtml(person.note)}</td></tr>`,
-    heightPx: heightPx + estimateCellHeight(person.note, 1 - COLUMN_WIDTHS.picture) + PADDING_PX,
+    html: `${html}<tr><td></td><td colspan="${TEXT_COLUMNS.length}">${buildTextHtml(longNote)}</td></tr>`,
+    heightPx: heightPx + estimateCellHeight(longNote, FULL_NOTE_WIDTH) + PADDING_PX,
   }
 }
 

@@ -67,6 +67,11 @@ test("a long note takes up more of its page", async () => {
   expect(countMatches(html, "<section>")).toBe(3)
 })
 
+test("a note with more lines than a page is printed as one paragraph", async () => {
+  const { html } = await exportPeople([{ name: "Dana", note: range(200).join("\n") }])
+  expect(html).toContain(range(200).join(" "))
+})
+
 test("a folder's PDF has only its members", async () => {
   const people = [{ name: "Dana", folderIds: ["class"] }, { name: "Teo" }]
   const { html } = await exportPeople(people, { layout: "grid", folderId: "class" })
