@@ -71,7 +71,7 @@ export function ClusterMap({ index, query, size, onOpenSpot }: ClusterMapProps) 
         markers={userMarker ? [userMarker, ...clusterMarkers] : clusterMarkers}
         onCameraChange={setCamera}
       />
-      <View className="absolute right-2.5 top-2.5 gap-2">
+      <View className="absolute right-2.5 top-2.5 flex-row-reverse gap-2">
         <IconButton
           icon={LocateFixed}
           label={t("map.myLocation")}

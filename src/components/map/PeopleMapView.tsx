@@ -17,6 +17,7 @@ import type { PersonEntry } from "@/lib/people/entries"
 
 import { ClusterMap } from "./ClusterMap"
 import { SpotPanel } from "./SpotPanel"
+import { useDebouncedSearch } from "./useDebouncedSearch"
 import { useIsOnline } from "./useIsOnline"
 
 type PeopleMapViewProps = {
@@ -43,8 +44,9 @@ export function PeopleMapView(props: PeopleMapViewProps) {
   )
 }
 
-function AvailableMapView({ matches, query, onShowPlaces }: PeopleMapViewProps) {
+function AvailableMapView({ onShowPlaces, ...search }: PeopleMapViewProps) {
   const { t } = useTranslation()
+  const { matches, query } = useDebouncedSearch(search.matches, search.query)
   const isOnline = useIsOnline()
   const [size, setSize] = useState<MapSize | null>(null)
   const [spot, setSpot] = useState<Cluster | null>(null)

@@ -68,5 +68,6 @@ export function createClusterMarker(t: TFunction, cluster: Cluster): MapMarker {
     return { ...marker, width: 56, height: 56, anchor: "center", content }
   }
   const content = <NamePin name={name} hue={getHue(personId)} otherCount={otherCount} />
-  return { ...marker, width: 132, height: 44, anchor: "bottom", content }
+  const width = otherCount > 0 ? 152 : 124
+  return { ...marker, width, height: 44, anchor: "bottom", content }
 }

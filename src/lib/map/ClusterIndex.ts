@@ -23,8 +23,8 @@ export type Cluster = {
 
 type Spot = { pins: Cluster["pins"] }
 
-/** In points: about the width of a name marker. */
-const CLUSTER_RADIUS = 88
+/** In points: about the width of a typical name marker. */
+const CLUSTER_RADIUS = 96
 /** Pins are merged on a grid of about 11 m before indexing, which is within GPS error. */
 const SPOTS_PER_DEGREE = 10_000
 /** A map may report 14.9999 after a move to zoom 15. */

@@ -14,8 +14,8 @@ export const MAX_ZOOM = 19
 export const STREET_ZOOM = 16
 
 const MAX_LATITUDE = 85.0511
-/** Points kept free at each edge, so that a marker there is not cut off. */
-const FIT_PADDING = 64
+/** Points kept free at the edges, so that a marker is neither cut off nor under the controls. */
+const FIT_PADDING = { horizontal: 76, vertical: 100 }
 const MIN_FIT_LENGTH = 64
 
 /** Maps any longitude into [-180, 180). */
@@ -62,10 +62,10 @@ export function fitCamera(points: Coordinates[], size: MapSize, maxZoom = STREET
   const bottomRight = projectCoordinates({ lat: south, lng: west + span })
 
   const getFittingZoom = (length: number, worldFraction: number) =>
-    Math.log2(Math.max(length - 2 * FIT_PADDING, MIN_FIT_LENGTH) / TILE_SIZE / worldFraction)
+    Math.log2(Math.max(length, MIN_FIT_LENGTH) / TILE_SIZE / worldFraction)
   const zoom = Math.min(
-    getFittingZoom(size.width, bottomRight.x - topLeft.x),
-    getFittingZoom(size.height, bottomRight.y - topLeft.y)
+    getFittingZoom(size.width - 2 * FIT_PADDING.horizontal, bottomRight.x - topLeft.x),
+    getFittingZoom(size.height - 2 * FIT_PADDING.vertical, bottomRight.y - topLeft.y)
   )
   return {
     ...unprojectPoint({ x: (topLeft.x + bottomRight.x) / 2, y: (topLeft.y + bottomRight.y) / 2 }),
