@@ -1,4 +1,5 @@
 import { useEffect } from "react"
+import { useTranslation } from "react-i18next"
 import { Keyboard } from "react-native"
 
 import { UpgradeActions } from "@/components/purchase/UpgradeActions"
@@ -10,6 +11,7 @@ import { useEntitlementStore } from "@/lib/purchase/entitlement"
 import type { ScreenProps } from "@/navigation/routes"
 
 export function UpgradeScreen({ navigation }: ScreenProps<"Upgrade">) {
+  const { t } = useTranslation()
   const unlimited = useEntitlementStore(entitlement => entitlement.unlimited)
 
   // Save in Capture leads here with the keyboard open, where it would cover Buy.
@@ -17,7 +19,7 @@ export function UpgradeScreen({ navigation }: ScreenProps<"Upgrade">) {
 
   return (
     <Screen>
-      <StackHeader />
+      <StackHeader title={t("purchase.title")} />
       {unlimited ? (
         <UpgradeSuccess onContinue={() => navigation.goBack()} />
       ) : (

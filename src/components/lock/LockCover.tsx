@@ -11,11 +11,12 @@ import { useServices } from "@/hooks/useServices"
 import { unlockApp } from "@/lib/lock/actions"
 import { useLockStore } from "@/lib/lock/store"
 
-/** What is on screen while the app is locked. */
+/** Replaces the content until unlock, in the app switcher, and behind Android's system dialogs. */
 export function LockCover() {
   const { t } = useTranslation()
   const services = useServices()
   const { needsAuthentication, isPrompting, lastResult } = useLockStore()
+  const message = t(lastResult === "failed" ? "lock.failed" : "lock.message")
 
   useBackButton(true, () => BackHandler.exitApp())
 
@@ -32,8 +33,8 @@ export function LockCover() {
       <Screen>
         <EmptyState
           icon={Lock}
-          title={t("lock.title")}
-          message={t(lastResult === "failed" ? "lock.failed" : "lock.message")}
+          title={t(needsAuthentication ? "lock.title" : "lock.hidden")}
+          message={needsAuthentication ? message : undefined}
         />
         {/* The fixed height keeps the badge still when the button appears. */}
         <View className="min-h-[70px] px-4 pb-4">

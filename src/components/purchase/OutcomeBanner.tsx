@@ -4,8 +4,8 @@ import Hourglass from "lucide-react-native/icons/hourglass"
 import Info from "lucide-react-native/icons/info"
 import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
-import { AccessibilityInfo } from "react-native"
 
+import { announceText } from "@/components/lock/announceText"
 import { Banner } from "@/components/ui/Banner"
 
 const APPEARANCES = {
@@ -22,7 +22,7 @@ export function OutcomeBanner({ outcome }: { outcome: keyof typeof APPEARANCES }
   const { t } = useTranslation()
   const message = t(`purchase.outcomes.${outcome}`)
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message])
+  useEffect(() => announceText(message), [message])
 
   return <Banner {...APPEARANCES[outcome]} message={message} />
 }

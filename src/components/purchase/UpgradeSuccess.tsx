@@ -1,8 +1,9 @@
 import Check from "lucide-react-native/icons/check"
 import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
-import { AccessibilityInfo, View } from "react-native"
+import { View } from "react-native"
 
+import { announceText } from "@/components/lock/announceText"
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 
@@ -12,7 +13,7 @@ export function UpgradeSuccess({ onContinue }: { onContinue: () => void }) {
   const { t } = useTranslation()
   const title = t("purchase.success.title")
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title])
+  useEffect(() => announceText(title), [title])
 
   return (
     <>

@@ -19,7 +19,7 @@ let services: TestServices
 beforeEach(async () => {
   services = await createTestServices()
   await services.imageStore.writeBase64("dana.jpg", "AAAA")
-  await seedPerson(services, { id: "dana", name: "Dana", photoUri: "dana.jpg" })
+  await seedPerson(services, { id: "seeded", name: "Dana", photoUri: "dana.jpg" })
 })
 
 test("empties every table", async () => {
@@ -46,7 +46,7 @@ test("deletes the stored drafts", async () => {
 })
 
 test("ends a pending Undo", async () => {
-  await deletePeople(services, ["dana"])
+  await deletePeople(services, ["seeded"])
   await deleteAllData(services)
   await undoDeletion(services)
 

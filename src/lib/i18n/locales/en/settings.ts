@@ -1,4 +1,5 @@
 export const purchase = {
+  title: "Upgrade",
   buy: "Buy",
   buyForPrice: "Buy for {{price}}",
   restore: "Restore purchase",
@@ -41,6 +42,7 @@ export const purchase = {
 
 export const lock = {
   title: "Namepeg is locked",
+  hidden: "Your people are hidden",
   message: "Use your face, fingerprint or device passcode to see your people.",
   failed: "Your device couldn’t confirm that it’s you. Please try again.",
   setting: "App lock",
@@ -100,7 +102,7 @@ export const privacy = {
   topics: {
     notebook: {
       title: "Your notebook",
-      text: "Names, notes, pictures, places and quiz results are stored here and nowhere else. Photos are saved without their location data.",
+      text: "Names, notes, pictures, places and quiz results are stored on this device. Photos are saved without their location data.",
     },
     voice: {
       title: "Your voice and AI hooks",
