@@ -47,6 +47,7 @@ export const scenes: Scene[] = [
     async run(page) {
       await openFollowUps(page)
       await press(page, "Snooze: Share the slides")
+      await page.getByRole("button", { name: "Undo" }).waitFor()
     },
   },
   {

@@ -1,10 +1,8 @@
 import AlarmClock from "lucide-react-native/icons/alarm-clock"
-import Check from "lucide-react-native/icons/check"
 import { useTranslation } from "react-i18next"
 import { Pressable, useWindowDimensions, View } from "react-native"
 
 import { Chip } from "@/components/ui/Chip"
-import { Icon } from "@/components/ui/Icon"
 import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
 import { useDateFormat } from "@/hooks/useDateFormat"
@@ -15,6 +13,7 @@ import { useRecordStore } from "@/lib/records/store"
 import type { FollowUp } from "@/lib/records/types"
 import { mergeClasses } from "@/lib/theme/mergeClasses"
 
+import { DoneCheckbox } from "./DoneCheckbox"
 import { useFollowUpActions } from "./useFollowUpActions"
 
 /** Below this width at the default text size, Snooze is only an icon. */
@@ -37,24 +36,13 @@ export function FollowUpRow({ followUp, section }: { followUp: FollowUp; section
 
   return (
     <View className="flex-row items-center pl-1.5 pr-3.5">
-      <Pressable
-        role="button"
-        aria-label={t("followUps.doneItem", { label })}
-        className="size-11 items-center justify-center"
-        onPress={() => void markDone(followUp)}
-      >
-        {({ pressed }) => (
-          <View
-            className={mergeClasses(
-              "size-[26px] items-center justify-center rounded-full border-2",
-              isOverdue ? "border-red-label" : "border-muted-foreground",
-              pressed && "border-green-fill bg-green-fill"
-            )}
-          >
-            {pressed && <Icon icon={Check} color="on-fill" size={16} strokeWidth={3} />}
-          </View>
-        )}
-      </Pressable>
+      <DoneCheckbox
+        // FlashList reuses a row for another item.
+        key={followUp.id}
+        label={t("followUps.doneItem", { label })}
+        isOverdue={isOverdue}
+        onDone={() => markDone(followUp)}
+      />
       <Pressable
         role="button"
         aria-label={`${label}, ${name}, ${spokenDueText}`}
