@@ -1,6 +1,7 @@
 import { saveEntitlement } from "@/lib/purchase/entitlement"
 import { writeRecords } from "@/lib/records/access"
 import type { RecordLists } from "@/lib/records/types"
+import { refreshNotificationPermission } from "@/lib/reminders/permission"
 import type { Settings } from "@/lib/settings/schema"
 import { updateSettings } from "@/lib/settings/store"
 
@@ -22,6 +23,9 @@ export function createControls(services: DevServices) {
 
   async function loadRecords(lists: Partial<RecordLists>) {
     await unlock()
+    services.notifier.permission.status = "granted"
+    await updateSettings(services, { hasAnsweredNotificationPrompt: true })
+    await refreshNotificationPermission(services)
     await writeRecords(services, writer => writer.putAll(lists))
   }
 

@@ -1,12 +1,13 @@
 import { useEffect } from "react"
-import { AccessibilityInfo } from "react-native"
+
+import { announceText } from "@/components/lock/announceText"
 
 import { Text } from "./Text"
 
 /** Renders nothing without a `message`. */
 export function ErrorText({ message }: { message: string | null | undefined }) {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message)
+    if (message) announceText(message)
   }, [message])
 
   if (!message) return null

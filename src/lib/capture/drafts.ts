@@ -37,6 +37,12 @@ export function replaceDrafts({ keyValueStore }: Services, drafts: Draft[]) {
     .catch((error: unknown) => console.warn("Failed to store drafts", error))
 }
 
+/** Rejects when the stored drafts cannot be removed. */
+export async function clearDrafts({ keyValueStore }: Services) {
+  useDraftStore.setState({ drafts: [] })
+  await keyValueStore.removeItem(STORAGE_KEY)
+}
+
 export function saveDraft(services: Services, draft: Draft) {
   const otherDrafts = useDraftStore.getState().drafts.filter(({ id }) => id !== draft.id)
   replaceDrafts(services, [...otherDrafts, draft])

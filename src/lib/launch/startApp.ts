@@ -11,6 +11,7 @@ import { processNativeEvents } from "./processNativeEvents"
 export async function startApp(services: Services) {
   await Promise.all([loadSettings(services), loadEntitlement(services)])
   await applyStagedSettings(services)
+  void services.documentTransfer.removeTemporaryFiles()
   await processNativeEvents(services).catch((error: unknown) =>
     console.warn("Failed to read the native event queue", error)
   )

@@ -1,6 +1,6 @@
-import { AccessibilityInfo } from "react-native"
 import Toast from "react-native-toast-message"
 
+import { announceText } from "@/components/lock/announceText"
 import { i18n } from "@/lib/i18n"
 
 import { useOverlayStore } from "../overlay/overlayStore"
@@ -17,7 +17,7 @@ export const UNDO_DURATION_MS = 7000
 /** Replaces the current toast. */
 export function showToast(content: ToastContent) {
   const isOverlayOpen = useOverlayStore.getState().overlays.some(overlay => !overlay.isClosing)
-  AccessibilityInfo.announceForAccessibility(content.message)
+  announceText(content.message)
   Toast.show({
     type: "info",
     props: content,
