@@ -76,6 +76,18 @@ async function startDictation(page: Page, fields: object) {
   await press(page, "Add by voice")
 }
 
+async function openPhotoRound(page: Page) {
+  await press(page, "More actions")
+  await press(page, "Add a list", "menuitem")
+  await typeInto(page, "Names", "Ana Costa\nChloé Martin-Delacroix de Villeneuve")
+  await press(page, "Preview")
+  await press(page, "Add 2 people")
+  await press(page, "Add photos")
+  await press(page, "Take photo")
+  await press(page, "Use photo")
+  await page.getByText("2 of 2").waitFor()
+}
+
 /** Runs `steps` on a sample person's screen. */
 function createPersonScene(name: string, steps: (page: Page) => Promise<unknown>): Scene {
   return {
@@ -154,11 +166,22 @@ export const scenes: Scene[] = [
     await configureFake(page, "camera", { failure: "start" })
     await openCamera(page)
   }),
+  { name: "photo-round", run: openPhotoRound },
+  {
+    name: "photo-round-finished",
+    async run(page) {
+      await openPhotoRound(page)
+      await press(page, "Skip")
+    },
+  },
   createPersonScene("sketch-empty", page => press(page, "Add a sketch")),
   createPersonScene("sketch-drawn", drawFace),
   {
     name: "hook-offer",
-    run: saveNewPerson,
+    async run(page) {
+      await saveNewPerson(page)
+      await page.getByRole("button", { name: "Try an AI hook" }).waitFor()
+    },
   },
   {
     name: "hook-offer-suggestion",

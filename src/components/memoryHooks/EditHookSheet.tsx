@@ -26,7 +26,7 @@ export function EditHookSheet({ initialHook, onSave }: EditHookSheetProps) {
 
   return (
     <Sheet
-      title={t("fields.hook")}
+      title={t("memoryHooks.editTitle")}
       hasUnsavedChanges={isDirty}
       footer={
         <Button

@@ -43,7 +43,11 @@ export function CameraPanel({ review }: { review: PhotoReview }) {
         )}
         {!!fileName && (
           <View className="absolute inset-0 bg-scrim">
-            <StoredImage fileName={fileName} description={t("camera.newPhoto")} />
+            <StoredImage
+              fileName={fileName}
+              description={t("camera.newPhoto")}
+              contentFit="contain"
+            />
           </View>
         )}
       </View>

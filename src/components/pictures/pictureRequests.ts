@@ -1,3 +1,4 @@
+import { Keyboard } from "react-native"
 import { create } from "zustand"
 
 import type { PictureTarget } from "@/lib/images/pictures"
@@ -10,6 +11,7 @@ const useTargetStore = create<Partial<Record<PictureScreenName, PictureTarget>>>
 
 export function requestPicture(screenName: PictureScreenName, target: PictureTarget) {
   useTargetStore.setState({ [screenName]: target })
+  Keyboard.dismiss()
   navigationRef.navigate(screenName)
 }
 

@@ -33,7 +33,7 @@ const en: AdjectiveTable = {
   v: "Vibrant Valiant Versatile Visionary",
   w: "Witty Wise Wonderful Welcoming",
   x: "Xenial Zesty Zippy Zestful",
-  y: "Yarn-spinning Yea-saying Unique Unifying",
+  y: "Yea-saying Unique Unifying",
   z: "Zesty Zippy Zen Zestful",
   other: "Memorable Friendly Wonderful Cheerful Remarkable Brilliant",
 }

@@ -95,6 +95,7 @@ export const memoryHooks = {
     template: "From Namepeg’s word list",
   },
   replaces: "Replaces “{{hook}}”",
+  editTitle: "Make it your own",
   accept: "Accept",
   dismiss: "Dismiss suggestion",
   saved: "Hook saved",
