@@ -124,7 +124,7 @@ export const scenes: Scene[] = [
     name: "restore-newer",
     async run(page) {
       await chooseFile(page, '{"schemaVersion":2}')
-      await page.getByText("Update Namepeg to restore this").waitFor()
+      await page.getByText("This backup needs a newer app").waitFor()
     },
   },
   {

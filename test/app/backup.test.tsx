@@ -84,7 +84,7 @@ describe("backing up", () => {
     const services = await launchWith(["Dana"])
     await pressSettingsRow("Back up, Never")
     await press("Back up now")
-    services.clock.advance(3 * DAY_MS)
+    await simulate(() => services.clock.advance(3 * DAY_MS))
     await restartApp(services)
     await openTab("Settings")
     expect(screen.getByRole("button", { name: "Back up, 3 days ago" })).toBeOnTheScreen()
@@ -177,7 +177,7 @@ describe("restoring", () => {
 
   test("asks for an update when the file is newer", async () => {
     await chooseFile(await launchWith([]), '{"schemaVersion":2}')
-    expect(screen.getByText("Update Namepeg to restore this")).toBeOnTheScreen()
+    expect(screen.getByText("This backup needs a newer app")).toBeOnTheScreen()
   })
 
   test("does not blame the file for a full disk", async () => {

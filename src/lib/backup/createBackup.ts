@@ -11,6 +11,7 @@ import type { OutgoingTextFile } from "@/services/documentTransfer"
 import { updateBackupHistory } from "./backupHistory"
 import { SCHEMA_VERSION, TIME_FIELDS } from "./format"
 import { listImageFileNames } from "./imageFileNames"
+import { shareFile } from "./shareFile"
 import { scaleProgress, type TaskOptions } from "./task"
 
 const RECORDS_PER_WRITE = 500
@@ -103,9 +104,7 @@ export async function createBackup(services: Services, task: TaskOptions) {
   const file = await services.documentTransfer.createJsonFile(fileName)
   try {
     await writeSnapshot(services, file, { exportedAt, records, imageFileNames }, task)
-    task.signal.throwIfAborted()
-    task.onProgress(1)
-    await file.share()
+    await shareFile(services, file, task)
   } finally {
     await file.remove()
   }

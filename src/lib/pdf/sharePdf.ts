@@ -1,6 +1,7 @@
 import dayjs from "dayjs"
 import { sortBy } from "es-toolkit/array"
 
+import { shareFile } from "@/lib/backup/shareFile"
 import type { TaskOptions } from "@/lib/backup/task"
 import { i18n } from "@/lib/i18n"
 import { selectEntries, type PersonEntry } from "@/lib/people/entries"
@@ -89,9 +90,7 @@ export async function sharePdf(services: Services, options: PdfOptions, task: Ta
     page: PAGE,
   })
   try {
-    task.signal.throwIfAborted()
-    task.onProgress(1)
-    await file.share()
+    await shareFile(services, file, task)
   } finally {
     await file.remove()
   }

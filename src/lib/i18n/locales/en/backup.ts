@@ -53,7 +53,7 @@ export const restore = {
     merge:
       "Merge adds the backup to what’s here. If someone is in both, the newer version stays. Your settings don’t change.",
     replace:
-      "Replace removes everything on this device, then restores the backup and its settings. Your app lock, notification privacy and purchase stay as they are.",
+      "Replace removes everything in your notebook, then restores the backup and its settings. Your app lock, notification privacy and purchase stay as they are.",
   },
   changes: {
     added_one: "{{count}} person will be added",
@@ -68,7 +68,7 @@ export const restore = {
   moreNames_one: "{{names}} and {{count}} other",
   moreNames_other: "{{names}} and {{count}} others",
   confirmReplace: {
-    title: "Replace everything on this device?",
+    title: "Replace your whole notebook?",
     foldersOnly:
       "Your folders are removed. Only what’s in the backup comes back. This can’t be undone.",
     message_one:
@@ -83,11 +83,11 @@ export const restore = {
     showPeople: "See your people",
   },
   defaultFollowUpLabel: "Follow up",
-  nothingChanged: "Nothing on this device has changed.",
+  nothingChanged: "Nothing in your notebook has changed.",
   unreadable: "This backup can't be read",
   newerVersion: {
-    title: "Update Namepeg to restore this",
-    message: "This backup was made by a newer version of the app.",
+    title: "This backup needs a newer app",
+    message: "It was made by a newer version of Namepeg. Update the app, then try again.",
   },
   failure: {
     title: "The backup couldn’t be restored",
