@@ -5,7 +5,14 @@ import { i18n } from "@/lib/i18n"
 import type { Settings } from "@/lib/settings/schema"
 import { updateSettings, useSettingsStore } from "@/lib/settings/store"
 import { createTestServices } from "@test/support/createTestServices"
-import { openTab, press, renderApp, restartApp } from "@test/support/renderApp"
+import {
+  advanceTime,
+  leaveAndReturn,
+  openTab,
+  press,
+  renderApp,
+  restartApp,
+} from "@test/support/renderApp"
 import { listStored, seedPerson } from "@test/support/seed"
 
 async function openSettings(settings: Partial<Settings> = {}) {
@@ -145,6 +152,19 @@ describe("Delete all data", () => {
     await openTab("People")
 
     expect(screen.getByText(/Meet someone\?/)).toBeOnTheScreen()
+  })
+
+  test("confirming cancels the pending notifications", async () => {
+    const services = await openSettings()
+    services.notifier.permission.status = "granted"
+    await leaveAndReturn(services)
+    await advanceTime(1000)
+    expect(await services.notifier.listPending()).not.toEqual([])
+
+    await press("Delete all data")
+    await press("Delete everything")
+    await advanceTime(1000)
+    expect(await services.notifier.listPending()).toEqual([])
   })
 
   test("cancelling deletes nothing", async () => {
