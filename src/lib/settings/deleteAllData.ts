@@ -1,5 +1,5 @@
 import { clearBackupHistory } from "@/lib/backup/backupHistory"
-import { replaceDrafts } from "@/lib/capture/drafts"
+import { clearDrafts } from "@/lib/capture/drafts"
 import { usePendingDeletionStore } from "@/lib/people/pendingDeletion"
 import { writeRecords } from "@/lib/records/access"
 import { clearInvalidMessages } from "@/lib/watch/invalidMessages"
@@ -15,7 +15,7 @@ export async function deleteAllData(services: Services) {
     await clearInvalidMessages(writer)
   })
   usePendingDeletionStore.setState({ records: null })
-  replaceDrafts(services, [])
+  await clearDrafts(services)
   await clearBackupHistory(services)
   for (const fileName of await services.imageStore.list()) {
     await services.imageStore.remove(fileName)
