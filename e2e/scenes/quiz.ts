@@ -6,16 +6,32 @@ import type { Person } from "@/lib/records/types"
 import { loadSamples, openPerson, openTab, press, waitForApp } from "../support/actions"
 import type { Scene } from "../support/scenes"
 
+/** The quiz ignores a press that follows another within 250 ms. */
+const DOUBLE_TAP_DELAY_MS = 400
+
 async function answerCards(page: Page, answers: ("Got it" | "Missed it")[]) {
   for (const answer of answers) {
-    await press(page, "Show name")
-    await press(page, answer)
+    for (const label of ["Show name", answer]) {
+      await press(page, label)
+      await page.waitForTimeout(DOUBLE_TAP_DELAY_MS)
+    }
   }
+}
+
+async function openQuiz(page: Page, permission: "granted" | "denied" = "granted") {
+  await page.evaluate(async status => {
+    const { services, updateSettings } = window.namepeg
+    services.notifier.permission.status = status
+    await updateSettings({ hasAnsweredNotificationPrompt: true })
+    services.appState.setStatus("background")
+    services.appState.setStatus("active")
+  }, permission)
+  await openTab(page, "Quiz")
 }
 
 async function openSampleQuiz(page: Page) {
   await loadSamples(page)
-  await openTab(page, "Quiz")
+  await openQuiz(page)
 }
 
 async function openSketchCard(page: Page) {
@@ -32,7 +48,7 @@ async function openCardOf(page: Page, fields: Partial<Person> & { name: string }
   await waitForApp(page)
   const person = buildPerson({ id: "scene", metAt: Date.now(), ...fields })
   await page.evaluate(people => window.namepeg.loadRecords({ people }), [person])
-  await openTab(page, "Quiz")
+  await openQuiz(page)
 }
 
 const LONG_CONTENT = {
@@ -102,6 +118,13 @@ export const scenes: Scene[] = [
     async run(page) {
       await openCardOf(page, { name: "Joan" })
       await press(page, "Show name")
+    },
+  },
+  {
+    name: "quiz-notifications-denied",
+    async run(page) {
+      await loadSamples(page)
+      await openQuiz(page, "denied")
     },
   },
   { name: "quiz-summary", run: finishSampleQuiz },

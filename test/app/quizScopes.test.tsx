@@ -5,7 +5,13 @@ import { updatePerson } from "@/lib/people/updatePerson"
 import { EMPTY_PLACE_DETAILS, getPlaceKey } from "@/lib/places/placeDetails"
 import { createSampleRecords } from "@dev/samples/createSampleRecords"
 import { createTestServices } from "@test/support/createTestServices"
-import { answerAndGetName, answerCard, openQuizSession, renderQuiz } from "@test/support/quiz"
+import {
+  answerAndGetName,
+  answerCard,
+  answerCards,
+  openQuizSession,
+  renderQuiz,
+} from "@test/support/quiz"
 import {
   capturePerson,
   openPerson,
@@ -107,7 +113,7 @@ describe("progress", () => {
 
   test("the names missed most often are listed when nothing is due", async () => {
     await renderSampleQuiz()
-    for (const _ of range(4)) await answerCard("Got it")
+    await answerCards("Got it", 4)
     await press("Done")
 
     const rows = screen.getAllByRole("button", { name: /miss(es)?$/ })
@@ -147,7 +153,7 @@ describe("a folder or place", () => {
     const place = buildPlace("School", "Porto")
     await renderQuiz(range(12).map(index => ({ name: `Pupil ${index}`, place })))
     await chooseScope(/^School/)
-    for (const _ of range(10)) await answerCard("Got it")
+    await answerCards("Got it", 10)
     await press("Next 2 cards")
 
     expect(screen.getByText("1 of 2")).toBeOnTheScreen()

@@ -30,6 +30,10 @@ export async function answerCard(answer: "Got it" | "Missed it") {
   await press(answer)
 }
 
+export async function answerCards(answer: "Got it" | "Missed it", cardCount: number) {
+  for (let index = 0; index < cardCount; index++) await answerCard(answer)
+}
+
 /** Answers the current card and returns its name, which must match `namePattern`. */
 export async function answerAndGetName(answer: "Got it" | "Missed it", namePattern: RegExp) {
   await press("Show name")

@@ -14,6 +14,7 @@ import { getHue } from "@/lib/theme/hues"
 import { mergeClasses } from "@/lib/theme/mergeClasses"
 
 import { CardContent } from "./CardContent"
+import { useIsShortWindow } from "./useIsShortWindow"
 
 type CardBackProps = { person: Person; stat: QuizStat | undefined; onPress: () => void }
 
@@ -26,15 +27,22 @@ function getNameClasses(name: string) {
 export function CardBack({ person, stat, onPress }: CardBackProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const isShortWindow = useIsShortWindow()
   const hasCue = !!(person.hook ?? person.note ?? person.photoUri ?? person.sketchUri)
 
   return (
     <>
-      <CardContent className="items-center justify-center gap-5 px-4" onPress={onPress}>
+      <CardContent
+        className={mergeClasses("items-center justify-center p-4", !isShortWindow && "gap-5")}
+        onPress={onPress}
+      >
         <NameBadge
           hue={getHue(person.id)}
           className="w-full max-w-sm -rotate-2"
-          contentClassName="min-h-36 items-center justify-center gap-1 p-3"
+          contentClassName={mergeClasses(
+            "items-center justify-center p-3",
+            !isShortWindow && "min-h-36 gap-1"
+          )}
         >
           <Text
             role="heading"
@@ -58,9 +66,11 @@ export function CardBack({ person, stat, onPress }: CardBackProps) {
       </CardContent>
       {!hasCue && (
         <View className="gap-2 px-5 pb-5">
-          <Text variant="secondary" className="text-center">
-            {t("quiz.card.noCue")}
-          </Text>
+          {!isShortWindow && (
+            <Text variant="secondary" className="text-center">
+              {t("quiz.card.noCue")}
+            </Text>
+          )}
           <Button
             isCompact
             icon={Plus}

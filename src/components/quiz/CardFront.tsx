@@ -20,10 +20,12 @@ import { maskText, splitMaskedText } from "@/lib/quiz/mask"
 import { updateSettings, useSettingsStore } from "@/lib/settings/store"
 import { getInitial } from "@/lib/text/characters"
 import { getHue, type Hue } from "@/lib/theme/hues"
+import { mergeClasses } from "@/lib/theme/mergeClasses"
 
 import { CardContent } from "./CardContent"
 import { CardPictures } from "./CardPictures"
 import { MaskedText } from "./MaskedText"
+import { useIsShortWindow } from "./useIsShortWindow"
 
 const LONG_HOOK_LENGTH = 70
 
@@ -32,10 +34,12 @@ export function CardFront({ entry, onPress }: { entry: PersonEntry; onPress: () 
   const services = useServices()
   const now = useNow()
   const showsPictures = useSettingsStore(settings => settings.showQuizPictures)
+  const isShortWindow = useIsShortWindow()
   const [hasHint, setHasHint] = useState(false)
   const { person, place } = entry
   const placeLabel = usePlaceLabel(place)
   const hasPicture = !!(person.photoUri ?? person.sketchUri)
+  const isPictureVisible = hasPicture && showsPictures
   const initial = getInitial(person.name)
   const hintText = t("quiz.card.startsWith", { initial })
 
@@ -50,7 +54,7 @@ export function CardFront({ entry, onPress }: { entry: PersonEntry; onPress: () 
 
   return (
     <>
-      <CardContent className="pb-0" onPress={onPress}>
+      <CardContent className={isShortWindow ? "gap-2 pb-0 pt-4" : "pb-0"} onPress={onPress}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <Chip
             icon={MapPin}
@@ -60,29 +64,30 @@ export function CardFront({ entry, onPress }: { entry: PersonEntry; onPress: () 
           />
           <Text variant="caption">{formatMetLabel(t, person.metAt, now)}</Text>
         </View>
-        {hasPicture && showsPictures ? (
-          <CardPictures person={person} />
-        ) : (
+        {isPictureVisible && <CardPictures person={person} />}
+        {!isPictureVisible && !isShortWindow && (
           <BlankBadge hue={getHue(person.id)} text={hasHint ? `${initial}…` : "?"} />
         )}
-        {person.hook ? (
-          <MaskedText
-            segments={splitMaskedText(person.hook, person.name, { hidesInitials: !hasHint })}
-            fontSize={person.hook.length > LONG_HOOK_LENGTH ? 20 : 25}
-            className="font-extrabold tracking-[-0.4px]"
-          />
-        ) : (
-          <Text variant="heading">{t("quiz.card.question")}</Text>
-        )}
-        {!!person.note && (
-          <MaskedText
-            segments={splitMaskedText(person.note, person.name)}
-            fontSize={16}
-            className="text-muted-foreground"
-          />
-        )}
+        <View className={mergeClasses("gap-2", !isPictureVisible && isShortWindow && "my-auto")}>
+          {person.hook ? (
+            <MaskedText
+              segments={splitMaskedText(person.hook, person.name, { hidesInitials: !hasHint })}
+              fontSize={isShortWindow || person.hook.length > LONG_HOOK_LENGTH ? 20 : 25}
+              className="font-extrabold tracking-[-0.4px]"
+            />
+          ) : (
+            <Text variant="heading">{t("quiz.card.question")}</Text>
+          )}
+          {!!person.note && (
+            <MaskedText
+              segments={splitMaskedText(person.note, person.name)}
+              fontSize={16}
+              className="text-muted-foreground"
+            />
+          )}
+        </View>
       </CardContent>
-      <View className="flex-row flex-wrap items-center gap-x-3 px-5 py-2">
+      <View className="flex-row flex-wrap items-center gap-x-3 px-5 py-1.5">
         {hasPicture && (
           <CardAction
             icon={showsPictures ? EyeOff : Eye}
@@ -109,12 +114,12 @@ function BlankBadge({ hue, text }: { hue: Hue; text: string }) {
   return (
     <View
       aria-hidden
-      className="min-h-32 flex-1 items-center justify-center overflow-hidden rounded-card bg-background"
+      className="min-h-44 flex-1 items-center justify-center overflow-hidden rounded-card bg-background"
     >
       <NameBadge
         hue={hue}
-        className="h-1/2 max-h-44 min-h-28 w-2/3 max-w-64 -rotate-3"
-        contentClassName="flex-1 items-center justify-center"
+        className="w-52 -rotate-3"
+        contentClassName="h-[72px] items-center justify-center"
       >
         <Text className="text-[34px] font-extrabold leading-[42px]" allowFontScaling={false}>
           {text}

@@ -22,7 +22,7 @@ export function CardPictures({ person }: { person: Pick<Person, "photoUri" | "sk
   }
 
   return (
-    <View className="min-h-32 flex-1 flex-row gap-2">
+    <View className="min-h-24 flex-1 flex-row gap-2">
       {person.photoUri && (
         <View className="flex-1 overflow-hidden rounded-card bg-background">
           <Image alt="" blurRadius={BACKDROP_BLUR_RADIUS} {...getImageProps(person.photoUri)} />

@@ -10,6 +10,8 @@ const BLANK_WIDTHS = { name: 2.8, initial: 0.66 }
 const BLANK_HEIGHT = 0.82
 const LINE_HEIGHT = 1.28
 const MAX_FONT_SCALE = 2
+/** Keeps a blank on the same line as the rest of its word. */
+const WORD_JOINER = "\u2060"
 
 export function MaskedText({ segments, fontSize, className }: MaskedTextProps) {
   const scaledFontSize = fontSize * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE)
@@ -21,11 +23,11 @@ export function MaskedText({ segments, fontSize, className }: MaskedTextProps) {
     >
       {segments.map((segment, index) =>
         segment.type === "text" ? (
-          segment.text
+          (segments[index - 1]?.type === "initial" ? WORD_JOINER : "") + segment.text
         ) : (
           <View
             key={index}
-            className="bg-muted"
+            className="bg-muted dark:bg-muted-foreground/30"
             style={{
               width: scaledFontSize * BLANK_WIDTHS[segment.type],
               height: scaledFontSize * BLANK_HEIGHT,

@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { useEffect, useEffectEvent } from "react"
 import { useTranslation } from "react-i18next"
+import { useWindowDimensions } from "react-native"
 
 import { NotificationsDeniedBanner } from "@/components/reminders/NotificationsDeniedBanner"
 import { Chip } from "@/components/ui/Chip"
@@ -17,6 +18,9 @@ import { ScopeSheet } from "./ScopeSheet"
 import { UndoAnswerButton } from "./UndoAnswerButton"
 import { useQuizSession, type Quiz } from "./useQuizSession"
 import { useScopeLabel } from "./useScopeLabel"
+
+/** In a shorter window the banner would hide the cues, so it waits until no card is asked. */
+const MIN_HEIGHT_FOR_BANNER_AND_CARD = 640
 
 /** On return to the tab or the app, due cards replace the summary of a quiz that has ended. */
 function useDueCardsOnReturn({ session, pendingCards, startScope }: Quiz) {
@@ -40,6 +44,8 @@ export function QuizTab() {
   const quiz = useQuizSession(DUE_SCOPE)
   const scopeLabel = useScopeLabel(quiz)
   const hasPeople = useRecordStore(records => records.people.size > 0)
+  const hasRoomForBanner =
+    useWindowDimensions().height >= MIN_HEIGHT_FOR_BANNER_AND_CARD || !quiz.entry
 
   useDueCardsOnReturn(quiz)
 
@@ -68,7 +74,7 @@ export function QuizTab() {
           />
         )}
       </TabHeader>
-      <NotificationsDeniedBanner className="px-4 pb-3" />
+      {hasRoomForBanner && <NotificationsDeniedBanner className="px-4 pb-3" />}
       <QuizBody quiz={quiz} showsProgress onDone={() => quiz.startScope(DUE_SCOPE)} />
     </>
   )
