@@ -32,7 +32,6 @@ export function FollowUpRow({ followUp, section }: { followUp: FollowUp; section
     section === "today" && followUp.hasTime
       ? dateFormat.formatTime(followUp.dueAt)
       : formatDueTime(followUp, dateFormat)
-  const spokenDueText = isOverdue ? t("followUps.overdueSince", { time: dueText }) : dueText
 
   return (
     <View className="flex-row items-center pl-1.5 pr-3.5">
@@ -45,7 +44,8 @@ export function FollowUpRow({ followUp, section }: { followUp: FollowUp; section
       />
       <Pressable
         role="button"
-        aria-label={`${label}, ${name}, ${spokenDueText}`}
+        aria-label={`${label}, ${name} · ${dueText}`}
+        accessibilityHint={isOverdue ? t("followUps.sections.overdue") : undefined}
         className="flex-1 py-2.5 pl-1 pr-2 active:opacity-60"
         onPress={() => openPerson(personId)}
       >
