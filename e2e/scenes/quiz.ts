@@ -48,6 +48,8 @@ async function openCardOf(page: Page, fields: Partial<Person> & { name: string }
   await waitForApp(page)
   const person = buildPerson({ id: "scene", metAt: Date.now(), ...fields })
   await page.evaluate(people => window.namepeg.loadRecords({ people }), [person])
+  // After the record, because an image that no one refers to is removed.
+  if (person.photoUri) await storePhoto(page, person.photoUri)
   await openQuiz(page)
 }
 
@@ -84,11 +86,7 @@ export const scenes: Scene[] = [
   { name: "quiz-front", run: openSketchCard },
   {
     name: "quiz-front-photo",
-    async run(page) {
-      await waitForApp(page)
-      await storePhoto(page, "scene.jpg")
-      await openCardOf(page, { name: "Noor", hook: "Green jumper", photoUri: "scene.jpg" })
-    },
+    run: page => openCardOf(page, { name: "Noor", hook: "Green jumper", photoUri: "scene.jpg" }),
   },
   {
     name: "quiz-hint",
