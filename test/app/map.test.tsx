@@ -80,6 +80,31 @@ test("Show everyone brings back pins that are out of view", async () => {
   expect(queryMarker("Orla")).toBeOnTheScreen()
 })
 
+describe("when the map shrinks", () => {
+  async function shrinkMap() {
+    const map = screen.getByTestId("map")
+    const event = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 500 } } }
+    await fireEvent(map, "layout", event)
+    await fireEvent(map.parent, "layout", event)
+    await advanceTime()
+  }
+
+  test("the overview still shows everyone", async () => {
+    await renderMap([DANA, ORLA])
+    await shrinkMap()
+
+    expect(queryMarker("Orla")).toBeOnTheScreen()
+  })
+
+  test("a camera that the user moved stays", async () => {
+    await renderMap([DANA, ORLA])
+    await press("My location")
+    await shrinkMap()
+
+    expect(queryMarker("Orla")).toBeNull()
+  })
+})
+
 test("30 people at one coordinate are all reachable", async () => {
   const people = range(30).map(index => ({ name: `Pupil ${index}`, place: cafe, metAt: -index }))
   await renderMap(people)

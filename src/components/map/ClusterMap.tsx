@@ -6,7 +6,7 @@ import { View } from "react-native"
 
 import { IconButton } from "@/components/ui/IconButton"
 import { useOpenPerson } from "@/hooks/useOpenPerson"
-import { fitCamera, STREET_ZOOM, type MapSize } from "@/lib/map/camera"
+import { fitCamera, isSameCamera, STREET_ZOOM, type MapSize } from "@/lib/map/camera"
 import { getExpansionCamera, type Cluster, type ClusterIndex } from "@/lib/map/ClusterIndex"
 import type { Coordinates } from "@/services/locationProvider"
 import type { MapMarker, MapViewHandle } from "@/services/mapProvider"
@@ -31,6 +31,7 @@ export function ClusterMap({ index, query, size, onOpenSpot }: ClusterMapProps) 
   const mapRef = useRef<MapViewHandle>(null)
   const [initialCamera] = useState(() => fitCamera(index.pins, size))
   const [camera, setCamera] = useState(initialCamera)
+  const fittedCamera = useRef(initialCamera)
   const [userPosition, setUserPosition] = useState<Coordinates | null>(null)
   const { isLocating, locateUser } = useLocateUser(coordinates => {
     setUserPosition(coordinates)
@@ -38,11 +39,19 @@ export function ClusterMap({ index, query, size, onOpenSpot }: ClusterMapProps) 
   })
 
   function fitAllPins() {
-    if (index.pins.length > 0) mapRef.current?.moveCamera(fitCamera(index.pins, size))
+    if (index.pins.length === 0) return
+    fittedCamera.current = fitCamera(index.pins, size)
+    mapRef.current?.moveCamera(fittedCamera.current)
   }
 
   const handleQueryChange = useEffectEvent(fitAllPins)
   useEffect(() => handleQueryChange(), [query])
+
+  // A rotation or a banner resizes the map. A camera that the user has moved stays where it is.
+  const handleResize = useEffectEvent(() => {
+    if (isSameCamera(camera, fittedCamera.current)) fitAllPins()
+  })
+  useEffect(() => handleResize(), [size.width, size.height])
 
   function openCluster(cluster: Cluster) {
     if (cluster.entries.length === 1) openPerson(cluster.pins[0].entry.person.id)

@@ -37,6 +37,14 @@ export function unprojectPoint({ x, y }: WorldPoint): Coordinates {
   return { lat: (radians * 180) / Math.PI, lng: wrapLongitude((x - 0.5) * 360) }
 }
 
+/** Allows for the rounding of a native map: a hundredth of a zoom level, and one point. */
+export function isSameCamera(first: MapCamera, second: MapCamera) {
+  const from = projectCoordinates(first)
+  const to = projectCoordinates(second)
+  const distance = Math.hypot(to.x - from.x, to.y - from.y) * getWorldSize(first.zoom)
+  return Math.abs(first.zoom - second.zoom) < 0.01 && distance < 1
+}
+
 /** The shortest eastward arc that holds `longitudes`: the complement of their widest gap. */
 function getLongitudeArc(longitudes: number[]) {
   const sortedLongitudes = Float64Array.from(longitudes).sort()

@@ -73,7 +73,7 @@ export const places = {
   missing: "No one is saved at this place any more",
   editNamed: "Edit place: {{label}}",
   edit: {
-    title: "Where you met",
+    title: "Edit place",
     hint: "This changes the place for {{name}} only.",
     moveHint: "Move the map to position the pin",
     choose: "Choose on the map",
