@@ -2,7 +2,10 @@ import "intl-pluralrules"
 
 import { createInstance } from "i18next"
 
+import { de } from "./locales/de"
 import { en } from "./locales/en"
+import { es } from "./locales/es"
+import { fr } from "./locales/fr"
 
 export const LANGUAGES = ["en", "de", "es", "fr"] as const
 
@@ -19,7 +22,12 @@ export const i18n = createInstance()
 void i18n.init({
   lng: "en",
   fallbackLng: "en",
-  resources: { en: { translation: en } },
+  resources: {
+    en: { translation: en },
+    de: { translation: de },
+    es: { translation: es },
+    fr: { translation: fr },
+  },
   initAsync: false,
   // Text is drawn by native views. Code that builds HTML escapes it there.
   interpolation: { escapeValue: false },

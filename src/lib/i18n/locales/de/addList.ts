@@ -1,0 +1,27 @@
+export const addList = {
+  title: "Namensliste",
+  instructions:
+    "Füge einen Namen pro Zeile ein. Eine Eselsbrücke folgt nach einem Strich oder in einer zweiten Tabellenspalte.",
+  names: "Namen",
+  placeholder: "Ana Costa - vorn, rote Brille\nBen Okoro\nChloé Martin - spielt Cello",
+  preview: "Vorschau",
+  editText: "Zurück zum Text",
+  empty: "Gib mindestens einen Namen ein",
+  tooManyLines: "Das sind {{lineCount}} Zeilen. Füge höchstens {{limit}} auf einmal hinzu.",
+  duplicates_one: "{{count}} Name ist doppelt und wird trotzdem hinzugefügt.",
+  duplicates_other: "{{count}} Namen sind doppelt und werden trotzdem hinzugefügt.",
+  invalid_one: "{{count}} Zeile wird übersprungen, wenn du sie nicht korrigierst.",
+  invalid_other: "{{count}} Zeilen werden übersprungen, wenn du sie nicht korrigierst.",
+  removeDuplicates: "Doppelte entfernen",
+  duplicateOf: { notebook: "Schon in deinem Notizbuch", list: "Schon in dieser Liste" },
+  line: "Zeile {{lineNumber}}",
+  remove: "{{name}} entfernen",
+  save_one: "{{count}} Person hinzufügen",
+  save_other: "{{count}} Personen hinzufügen",
+  saved_one: "{{count}} Person hinzugefügt",
+  saved_other: "{{count}} Personen hinzugefügt",
+  savedMessage:
+    "Mit Gesicht bleiben Namen am besten hängen. Geh reihum und mach von allen ein Foto.",
+  addPhotos: "Fotos hinzufügen",
+  quiz: "Jetzt abfragen",
+}
