@@ -1,9 +1,12 @@
 // Usage: npm run screenshots -- [--name people,quiz] [--width 320,390] [--theme dark]
-//                               [--locale de-DE] [--scale 2] [--sheet]
+//                               [--language de] [--scale 2] [--sheet]
 // --name keeps the scenes whose name or feature contains one of its values.
+// --language switches the app's language once a scene has run, and writes to screenshots/<language>.
 // --sheet also writes one contact sheet per feature.
 import path from "node:path"
 import { parseArgs } from "node:util"
+
+import { LANGUAGES, type Language } from "@/lib/i18n"
 
 import type { ColorScheme } from "../support/openApp"
 import { loadScenes, type FeatureScene } from "../support/scenes"
@@ -15,7 +18,7 @@ const { values: flags } = parseArgs({
     name: { type: "string", default: "" },
     width: { type: "string", default: "320,390,1024" },
     theme: { type: "string", default: "light,dark" },
-    locale: { type: "string" },
+    language: { type: "string" },
     scale: { type: "string", default: "1" },
     sheet: { type: "boolean", default: false },
   },
@@ -24,6 +27,12 @@ const { values: flags } = parseArgs({
 function parseTheme(value: string): ColorScheme {
   if (value === "light" || value === "dark") return value
   throw new Error(`--theme must be light or dark, not "${value}".`)
+}
+
+function parseLanguage(value: string): Language {
+  const language = LANGUAGES.find(supported => supported === value)
+  if (language) return language
+  throw new Error(`--language must be one of ${LANGUAGES.join(", ")}, not "${value}".`)
 }
 
 function matchesNameFlag({ name, feature }: FeatureScene): boolean {
@@ -49,9 +58,9 @@ async function captureAll() {
   const options: CaptureOptions = {
     widths: flags.width.split(",").map(Number),
     themes: flags.theme.split(",").map(parseTheme),
-    locale: flags.locale,
+    language: flags.language === undefined ? undefined : parseLanguage(flags.language),
     scale: Number(flags.scale),
-    outputDirectory: path.resolve(__dirname, "../../screenshots", flags.locale ?? ""),
+    outputDirectory: path.resolve(__dirname, "../../screenshots", flags.language ?? ""),
   }
   const scenes = loadScenes().filter(matchesNameFlag)
   if (scenes.length === 0) throw new Error(`No scene matches --name "${flags.name}".`)

@@ -1,5 +1,8 @@
 import path from "node:path"
 
+import type { Language } from "@/lib/i18n"
+import type {} from "@dev/controls"
+
 import { withApp, type ColorScheme } from "../support/openApp"
 import type { Scene } from "../support/scenes"
 import { waitForStablePage } from "../support/waitForStablePage"
@@ -10,7 +13,7 @@ const DEFAULT_HEIGHT = 844
 export type CaptureOptions = {
   widths: number[]
   themes: ColorScheme[]
-  locale?: string
+  language?: Language
   scale: number
   outputDirectory: string
 }
@@ -19,10 +22,15 @@ export type Screenshot = { filePath: string; width: number }
 
 /** Runs `scene` once on a phone-sized page, then captures it at each width and theme. */
 export function captureScene(scene: Scene, options: CaptureOptions): Promise<Screenshot[]> {
-  const { widths, themes, locale, scale, outputDirectory } = options
+  const { widths, themes, language, scale, outputDirectory } = options
 
-  return withApp({ locale, deviceScaleFactor: scale }, async page => {
+  return withApp({ deviceScaleFactor: scale }, async page => {
     await scene.run(page)
+    // Scenes find controls by their English names. Text that the scene has already passed to a
+    // toast, a menu or a dialog stays in English.
+    if (language) {
+      await page.evaluate(changes => window.namepeg.updateSettings(changes), { language })
+    }
 
     const screenshots: Screenshot[] = []
     for (const width of widths) {
