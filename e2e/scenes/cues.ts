@@ -191,6 +191,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "hook-offer-accepted",
+    async run(page) {
+      await saveNewPerson(page)
+      await press(page, "Try an AI hook")
+      await press(page, "Accept")
+      await page.getByText("Hook saved").waitFor()
+    },
+  },
+  {
     name: "hook-empty",
     async run(page) {
       await loadSamples(page)

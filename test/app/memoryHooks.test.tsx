@@ -142,7 +142,7 @@ describe("AI hook", () => {
 
 test("the empty hook card opens the editor", async () => {
   const services = await openSeededPerson()
-  await press("Add a memory hook")
+  await press(/^Add a memory hook/)
   await typeInto("Memory hook", "Restores tiles")
   await press("Save")
 

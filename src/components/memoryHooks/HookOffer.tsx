@@ -1,3 +1,4 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right"
 import Sparkles from "lucide-react-native/icons/sparkles"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -32,22 +33,27 @@ export function HookOffer({ entry }: { entry: PersonEntry }) {
     )
   }
   return (
-    <Pressable
-      role="button"
-      aria-label={t("memoryHooks.suggest")}
-      accessibilityHint={acceptedHook ?? t("memoryHooks.privacy")}
-      className="flex-row items-center gap-3 rounded-card bg-orange-surface p-3 pl-4 active:opacity-60"
-      onPress={requestSuggestion}
-    >
-      <View className="flex-1">
-        <Text variant="name">{acceptedHook ?? t("memoryHooks.suggest")}</Text>
-        <Text variant="caption" className="text-orange-label">
-          {t(acceptedHook ? "fields.hook" : "memoryHooks.privacy")}
-        </Text>
-      </View>
-      <View className="size-11 items-center justify-center rounded-control bg-card">
+    <View className="rounded-card bg-orange-surface">
+      {!!acceptedHook && (
+        <View className="px-4 pt-3">
+          <Text variant="caption" className="font-bold text-orange-label">
+            {t("fields.hook")}
+          </Text>
+          <Text variant="name" className="text-[19px] leading-[25px]">
+            {acceptedHook}
+          </Text>
+        </View>
+      )}
+      <Pressable
+        role="button"
+        aria-label={t("memoryHooks.suggest")}
+        className="min-h-[54px] flex-row items-center gap-2.5 px-4 active:opacity-60"
+        onPress={requestSuggestion}
+      >
         <Icon icon={Sparkles} color="orange-label" />
-      </View>
-    </Pressable>
+        <Text className="flex-1 font-bold text-orange-label">{t("memoryHooks.suggest")}</Text>
+        <Icon icon={ChevronRight} color="orange-label" size={18} />
+      </Pressable>
+    </View>
   )
 }

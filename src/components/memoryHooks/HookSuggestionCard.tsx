@@ -87,12 +87,6 @@ export function HookSuggestionCard({
       <View className="flex-row flex-wrap gap-2">
         <Button
           {...buttonProps}
-          icon={Check}
-          label={t("memoryHooks.accept")}
-          onPress={() => reportFailure(saveHook(text))}
-        />
-        <Button
-          {...buttonProps}
           icon={RefreshCw}
           label={t("common.retry")}
           isLoading={isPending}
@@ -107,6 +101,12 @@ export function HookSuggestionCard({
               exclusiveKey: "editHook",
             })
           }
+        />
+        <Button
+          {...buttonProps}
+          icon={Check}
+          label={t("memoryHooks.accept")}
+          onPress={() => reportFailure(saveHook(text))}
         />
       </View>
     </View>

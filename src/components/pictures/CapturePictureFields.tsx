@@ -1,9 +1,12 @@
 import { isEqual } from "es-toolkit/predicate"
+import Pencil from "lucide-react-native/icons/pencil"
+import Plus from "lucide-react-native/icons/plus"
 import Trash from "lucide-react-native/icons/trash"
 import { useFormContext, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 
+import { Icon } from "@/components/ui/Icon"
 import { IconTile } from "@/components/ui/IconTile"
 import { showMenu } from "@/components/ui/overlay/showMenu"
 import { Text } from "@/components/ui/Text"
@@ -16,7 +19,7 @@ import { removeUnusedImages } from "@/lib/images/removeUnusedImages"
 import { addPicture, listPictureSources, PICTURE_ICONS } from "./pictureActions"
 import { StoredImage } from "./StoredImage"
 
-const THUMBNAIL_SIZE = 48
+const THUMBNAIL_SIZE = 40
 
 export function CapturePictureFields() {
   return (
@@ -66,11 +69,11 @@ function CapturePictureField({ field }: { field: PictureField }) {
     <Pressable
       role="button"
       aria-label={t(`pictures.${field}.${fileName ? "change" : "add"}`)}
-      className="flex-1 flex-row items-center gap-2.5 rounded-card bg-background p-2 active:opacity-60"
+      className="flex-1 flex-row items-center gap-2 rounded-card bg-background p-2 active:opacity-60"
       onPress={handlePress}
     >
       {fileName ? (
-        <View className="size-12 overflow-hidden rounded-control">
+        <View className="size-10 overflow-hidden rounded-xl">
           <StoredImage fileName={fileName} />
         </View>
       ) : (
@@ -80,14 +83,10 @@ function CapturePictureField({ field }: { field: PictureField }) {
           size={THUMBNAIL_SIZE}
         />
       )}
-      <View className="flex-1">
-        <Text variant="label" maxFontSizeMultiplier={1.4}>
-          {t(`pictures.${field}.label`)}
-        </Text>
-        <Text variant="caption" maxFontSizeMultiplier={1.4} numberOfLines={1}>
-          {t(fileName ? "common.edit" : "common.add")}
-        </Text>
-      </View>
+      <Text variant="label" className="flex-1" maxFontSizeMultiplier={1.2} numberOfLines={1}>
+        {t(`pictures.${field}.label`)}
+      </Text>
+      <Icon icon={fileName ? Pencil : Plus} color="muted-foreground" size={16} />
     </Pressable>
   )
 }

@@ -86,9 +86,8 @@ export const sketch = {
 
 export const memoryHooks = {
   edit: "Edit memory hook: {{hook}}",
-  add: "Add a memory hook",
+  add: "Add a memory hook: What will help you remember?",
   suggest: "Try an AI hook",
-  privacy: "A playful nickname, made on this device",
   thinking: "Thinking of a hook…",
   origins: {
     model: "Written by this device’s AI model",
