@@ -29,14 +29,18 @@ function removeTextInputOutline() {
   document.head.append(style)
 }
 
-/** A browser scrolls to a focused input, which would displace a sheet that is still sliding in. */
-function preventSheetFocusScroll() {
-  const { focus } = HTMLElement.prototype
-  HTMLInputElement.prototype.focus = function (options) {
-    focus.call(this, { preventScroll: !!this.closest("[role=dialog]"), ...options })
-  }
+/** A browser scrolls even a clipped view to reveal a focused element, which displaces a sheet. */
+function preventClippedViewScrolling() {
+  document.addEventListener(
+    "scroll",
+    ({ target }) => {
+      const isView = target instanceof HTMLDivElement
+      if (isView && getComputedStyle(target).overflowY === "hidden") target.scrollTop = 0
+    },
+    { capture: true }
+  )
 }
 
 registerFigtree()
 removeTextInputOutline()
-preventSheetFocusScroll()
+preventClippedViewScrolling()

@@ -8,8 +8,13 @@ declare const window: { axe: typeof axe }
 
 const AXE_OPTIONS: axe.RunOptions = {
   resultTypes: ["violations"],
-  // A native scroll view is scrollable with assistive technology without being a tab stop.
-  rules: { "scrollable-region-focusable": { enabled: false } },
+  rules: {
+    // A native scroll view is scrollable with assistive technology without being a tab stop.
+    "scrollable-region-focusable": { enabled: false },
+    // It requires all visible text in the label. On a phone, secondary text such as the interval
+    // under "Got it" belongs in `accessibilityHint`, which has no equivalent in the browser build.
+    "label-content-name-mismatch": { enabled: false },
+  },
 }
 
 function formatViolation({ id, help, nodes }: axe.Result): string {

@@ -3,11 +3,12 @@ import Square from "lucide-react-native/icons/square"
 import { useEffect, useEffectEvent } from "react"
 import { useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { AccessibilityInfo, ActivityIndicator, TextInput, View } from "react-native"
+import { ActivityIndicator, TextInput, View } from "react-native"
 
 import { DictationNotice } from "@/components/dictation/DictationNotice"
 import { LevelMeter } from "@/components/dictation/LevelMeter"
 import { useDictation } from "@/components/dictation/useDictation"
+import { announceText } from "@/components/lock/announceText"
 import { ErrorText } from "@/components/ui/ErrorText"
 import { IconButton } from "@/components/ui/IconButton"
 import { NameBadge } from "@/components/ui/NameBadge"
@@ -30,7 +31,7 @@ export function CaptureNameField({ startsListening, onSubmit }: CaptureNameField
   const { phase, problem, levelsDb, start, stop, cancel } = useDictation(name => {
     onChange(name)
     haptics.play("tap")
-    AccessibilityInfo.announceForAccessibility(t("dictation.heard", { name }))
+    announceText(t("dictation.heard", { name }))
   })
   const isDictating = phase === "listening" || phase === "transcribing"
 

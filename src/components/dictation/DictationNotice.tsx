@@ -1,8 +1,8 @@
 import MicOff from "lucide-react-native/icons/mic-off"
 import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
-import { AccessibilityInfo } from "react-native"
 
+import { announceText } from "@/components/lock/announceText"
 import { Banner } from "@/components/ui/Banner"
 import { useServices } from "@/hooks/useServices"
 
@@ -27,7 +27,7 @@ export function DictationNotice({ problem, onRetry, onDismiss }: DictationNotice
   }
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message)
+    announceText(message)
   }, [message])
 
   return (

@@ -4,8 +4,9 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw"
 import X from "lucide-react-native/icons/x"
 import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
-import { AccessibilityInfo, View } from "react-native"
+import { View } from "react-native"
 
+import { announceText } from "@/components/lock/announceText"
 import { Button } from "@/components/ui/Button"
 import { IconButton } from "@/components/ui/IconButton"
 import { openOverlay } from "@/components/ui/overlay/overlayStore"
@@ -39,7 +40,7 @@ export function HookSuggestionCard({
   const text = isPending ? t("memoryHooks.thinking") : suggestion.text
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text)
+    announceText(text)
   }, [text])
 
   async function saveHook(hook: string | null) {

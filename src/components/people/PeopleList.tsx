@@ -8,6 +8,7 @@ import { DetailPaneContext, useOpenPerson } from "@/hooks/useOpenPerson"
 import type { PersonEntry } from "@/lib/people/entries"
 import type { PeopleSection } from "@/lib/people/sections"
 
+import { LIST_PROPS } from "./listProps"
 import { PersonRow } from "./PersonRow"
 
 export type PeopleSelection = {
@@ -26,10 +27,6 @@ type PeopleListProps = {
 
 /** A heading or a person. */
 type ListItem = string | PersonEntry
-
-const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 20 }
-/** FlashList would otherwise hold its position and hide a person just added at the top. */
-const POSITION_MAINTENANCE = { disabled: true }
 
 function flattenSections(sections: PeopleSection[]) {
   return sections.flatMap<ListItem>(({ title, entries }) => (title ? [title, ...entries] : entries))
@@ -73,16 +70,13 @@ export function PeopleList({ sections, header, selection }: PeopleListProps) {
 
   return (
     <FlashList
+      {...LIST_PROPS}
       ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={item => typeof item}
       ListHeaderComponent={header}
-      contentContainerStyle={CONTENT_STYLE}
-      maintainVisibleContentPosition={POSITION_MAINTENANCE}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
     />
   )
 }

@@ -1,7 +1,8 @@
 import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
-import { AccessibilityInfo, View } from "react-native"
+import { View } from "react-native"
 
+import { announceText } from "@/components/lock/announceText"
 import { Button } from "@/components/ui/Button"
 import { ProgressBar } from "@/components/ui/ProgressBar"
 import { StackHeader } from "@/components/ui/StackHeader"
@@ -29,7 +30,7 @@ export function PhotoRoundStep({ person, index, total, onNext }: PhotoRoundStepP
   )
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(person.name)
+    announceText(person.name)
   }, [person.name])
 
   function skipPerson() {

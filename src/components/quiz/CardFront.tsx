@@ -4,8 +4,9 @@ import Lightbulb from "lucide-react-native/icons/lightbulb"
 import MapPin from "lucide-react-native/icons/map-pin"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { AccessibilityInfo, Pressable, View } from "react-native"
+import { Pressable, View } from "react-native"
 
+import { announceText } from "@/components/lock/announceText"
 import { Chip } from "@/components/ui/Chip"
 import { Icon, type IconComponent } from "@/components/ui/Icon"
 import { NameBadge } from "@/components/ui/NameBadge"
@@ -45,7 +46,7 @@ export function CardFront({ entry, onPress }: { entry: PersonEntry; onPress: () 
 
   function showHint() {
     setHasHint(true)
-    AccessibilityInfo.announceForAccessibility(hintText)
+    announceText(hintText)
   }
 
   function togglePictures() {

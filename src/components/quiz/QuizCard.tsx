@@ -1,7 +1,8 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { AccessibilityInfo, View } from "react-native"
+import { View } from "react-native"
 
+import { announceText } from "@/components/lock/announceText"
 import { Button } from "@/components/ui/Button"
 import { useNow } from "@/hooks/useNow"
 import { useServices } from "@/hooks/useServices"
@@ -43,7 +44,7 @@ export function QuizCard({
     setSide(side === "front" ? "back" : "front")
     if (isRevealed) return
     setIsRevealed(true)
-    AccessibilityInfo.announceForAccessibility(person.name)
+    announceText(person.name)
     onReveal()
   }
 

@@ -1,0 +1,51 @@
+import assert from "node:assert/strict"
+import { test } from "node:test"
+
+import { openTab, press, typeInto, waitForApp } from "./support/actions"
+import { withApp } from "./support/openApp"
+
+test("a saved person survives a reload, is found by their hook, and is quizzed", () =>
+  withApp({}, async page => {
+    await press(page, "Add someone")
+    await typeInto(page, "Name", "Dana")
+    await typeInto(page, "Memory hook", "Restores tiles")
+    await press(page, "Save")
+    await page.getByText("Saved Dana").waitFor()
+
+    await page.reload()
+    await typeInto(page, "Search", "tiles")
+    await page.getByRole("button", { name: /^Dana, Restores tiles, Café Lark/ }).waitFor()
+
+    await openTab(page, "Quiz")
+    await press(page, "Show name")
+    await page.getByRole("button", { name: "Got it" }).waitFor()
+    assert.equal(await page.getByText("Dana", { exact: true }).last().isVisible(), true)
+  }))
+
+test("the name field has focus as soon as Capture opens", () =>
+  withApp({}, async page => {
+    await press(page, "Add someone")
+    await page.keyboard.type("Dana")
+
+    assert.equal(await page.getByRole("textbox", { name: "Name" }).inputValue(), "Dana")
+  }))
+
+test("the name field has focus again after Save & add next", () =>
+  withApp({}, async page => {
+    await press(page, "Add someone")
+    await page.keyboard.type("Ana")
+    await press(page, "Save & add next")
+    await page.getByText("Saved Ana").waitFor()
+    await page.keyboard.type("Ben")
+
+    assert.equal(await page.getByRole("textbox", { name: "Name" }).inputValue(), "Ben")
+  }))
+
+test("the list of 5,000 people stays virtualised", () =>
+  withApp({}, async page => {
+    await waitForApp(page)
+    await page.evaluate(() => window.namepeg.loadGenerated(5000))
+    await page.getByRole("textbox", { name: "Search" }).waitFor()
+
+    assert.ok((await page.getByRole("button").count()) < 60)
+  }))
