@@ -15,7 +15,7 @@ export class FakeDatabase implements Database {
     return new FakeDatabase(new Database(bytes))
   }
 
-  /** Closes the file, as process death does: an open transaction is rolled back. */
+  /** The content of the database file. Throws during an open transaction. */
   exportBytes() {
     return this.sqlite.export()
   }

@@ -3,8 +3,8 @@ import FileX from "lucide-react-native/icons/file-x"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
-import { AccessibilityInfo } from "react-native"
 
+import { announceText } from "@/components/ui/announceText"
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { Text } from "@/components/ui/Text"
@@ -33,7 +33,7 @@ export function RestoreFailure({ error, onChooseFile }: RestoreFailureProps) {
 
   const description = describeError()
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(description.title)
+    announceText(description.title)
   }, [description.title])
 
   return (

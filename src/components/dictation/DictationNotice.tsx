@@ -2,7 +2,7 @@ import MicOff from "lucide-react-native/icons/mic-off"
 import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
 
-import { announceText } from "@/components/lock/announceText"
+import { announceText } from "@/components/ui/announceText"
 import { Banner } from "@/components/ui/Banner"
 import { useServices } from "@/hooks/useServices"
 

@@ -2,7 +2,7 @@ import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { announceText } from "@/components/lock/announceText"
+import { announceText } from "@/components/ui/announceText"
 import { Button } from "@/components/ui/Button"
 import { ProgressBar } from "@/components/ui/ProgressBar"
 import { StackHeader } from "@/components/ui/StackHeader"

@@ -5,7 +5,7 @@ import Info from "lucide-react-native/icons/info"
 import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
 
-import { announceText } from "@/components/lock/announceText"
+import { announceText } from "@/components/ui/announceText"
 import { Banner } from "@/components/ui/Banner"
 
 const APPEARANCES = {

@@ -6,7 +6,7 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 
-import { announceText } from "@/components/lock/announceText"
+import { announceText } from "@/components/ui/announceText"
 import { Chip } from "@/components/ui/Chip"
 import { Icon, type IconComponent } from "@/components/ui/Icon"
 import { NameBadge } from "@/components/ui/NameBadge"

@@ -1,6 +1,6 @@
 import { useEffect } from "react"
 
-import { announceText } from "@/components/lock/announceText"
+import { announceText } from "./announceText"
 
 import { Text } from "./Text"
 

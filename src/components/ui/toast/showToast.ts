@@ -1,6 +1,6 @@
 import Toast from "react-native-toast-message"
 
-import { announceText } from "@/components/lock/announceText"
+import { announceText } from "../announceText"
 import { i18n } from "@/lib/i18n"
 
 import { useOverlayStore } from "../overlay/overlayStore"
