@@ -4,6 +4,8 @@ import { StyleSheet } from "react-native"
 
 import type { CameraPreviewProps, CameraProvider } from "@/services/cameraProvider"
 
+import { ensurePermission } from "./ensurePermission"
+
 function CameraPreview({ ref, facing, onReady, onError }: CameraPreviewProps) {
   const viewRef = useRef<CameraView>(null)
 
@@ -29,7 +31,8 @@ function CameraPreview({ ref, facing, onReady, onError }: CameraPreviewProps) {
 export function createCameraProvider(): CameraProvider {
   return {
     getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
-    requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
+    requestPermission: () =>
+      ensurePermission(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
     Preview: CameraPreview,
   }
 }

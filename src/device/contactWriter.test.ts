@@ -5,6 +5,7 @@ import { createContactWriter } from "./contactWriter"
 
 jest.mock("expo-contacts", () => ({
   Contact: { create: jest.fn() },
+  getPermissionsAsync: async () => ({ status: "undetermined" }),
   requestPermissionsAsync: async () => ({ status: "denied" }),
 }))
 

@@ -1,7 +1,14 @@
-import { Contact, requestPermissionsAsync, type CreateContactRecord } from "expo-contacts"
+import {
+  Contact,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  type CreateContactRecord,
+} from "expo-contacts"
 import { Platform } from "react-native"
 
 import type { ContactWriter, NewContact } from "@/services/contactWriter"
+
+import { ensurePermission } from "./ensurePermission"
 
 /** `birthday` is iOS only. Android keeps a birthday as a labelled date. */
 function getBirthdayFields(birthday: NewContact["birthday"]): CreateContactRecord {
@@ -11,7 +18,7 @@ function getBirthdayFields(birthday: NewContact["birthday"]): CreateContactRecor
 
 export function createContactWriter(): ContactWriter {
   return {
-    requestPermission: async () => (await requestPermissionsAsync()).status,
+    requestPermission: () => ensurePermission(getPermissionsAsync, requestPermissionsAsync),
     async createContact({ birthday, imageUri, ...fields }) {
       await Contact.create({ ...fields, image: imageUri, ...getBirthdayFields(birthday) })
     },

@@ -7,6 +7,7 @@ jest.mock("expo-location", () => ({
   getCurrentPositionAsync: jest.fn(async () => ({
     coords: { latitude: 1, longitude: 2, accuracy: 3 },
   })),
+  getForegroundPermissionsAsync: async () => ({ status: "undetermined" }),
   getLastKnownPositionAsync: jest.fn(async () => null),
   requestForegroundPermissionsAsync: jest.fn(async () => ({ status: "denied" })),
 }))

@@ -2,6 +2,8 @@ import * as Location from "expo-location"
 
 import type { LocationProvider, Position } from "@/services/locationProvider"
 
+import { ensurePermission } from "./ensurePermission"
+
 function toPosition({ coords }: Location.LocationObject): Position {
   return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy }
 }
@@ -9,7 +11,11 @@ function toPosition({ coords }: Location.LocationObject): Position {
 export function createLocationProvider(): LocationProvider {
   return {
     getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
-    requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+    requestPermission: () =>
+      ensurePermission(
+        Location.getForegroundPermissionsAsync,
+        Location.requestForegroundPermissionsAsync
+      ),
     async getCurrentPosition() {
       const location = await Location.getCurrentPositionAsync({
         accuracy: Location.Accuracy.High,

@@ -27,6 +27,7 @@ const mockStream = {
 
 jest.mock("expo-audio", () => ({
   AudioModule: { AudioStream: jest.fn(() => mockStream) },
+  getRecordingPermissionsAsync: async () => ({ status: "undetermined" }),
   requestRecordingPermissionsAsync: async () => ({ status: "denied" }),
 }))
 jest.mock("expo-crypto", () => ({ randomUUID: () => "recording" }))

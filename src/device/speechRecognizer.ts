@@ -1,4 +1,8 @@
-import { AudioModule, requestRecordingPermissionsAsync } from "expo-audio"
+import {
+  AudioModule,
+  getRecordingPermissionsAsync,
+  requestRecordingPermissionsAsync,
+} from "expo-audio"
 import { randomUUID } from "expo-crypto"
 import { Directory, File, Paths } from "expo-file-system"
 import { getLocales } from "expo-localization"
@@ -10,6 +14,8 @@ import {
 import { Platform } from "react-native"
 
 import type { Recording, SpeechRecognizer } from "@/services/speechRecognizer"
+
+import { ensurePermission } from "./ensurePermission"
 
 const STREAM_OPTIONS = { sampleRate: 16_000, channels: 1, encoding: "int16" }
 const INT16_FULL_SCALE = 32_768
@@ -134,7 +140,8 @@ export function createSpeechRecognizer(): SpeechRecognizer {
   return {
     isAvailable: async () => (await findOnDeviceLocale()) !== undefined,
     // The speech recognition permission of iOS is never requested: only Apple's servers need it.
-    requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
+    requestPermission: () =>
+      ensurePermission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync),
     startRecording,
   }
 }
