@@ -92,7 +92,7 @@ describe("Android project", () => {
   })
 
   it.each([
-    ["activity", "app.namepeg.quickcapture.CaptureShortcutActivity"],
+    ["activity", "app.namepeg.quickcapture.CaptureLaunchActivity"],
     ["receiver", "app.namepeg.quickcapture.CaptureWidgetProvider"],
     ["service", "app.namepeg.quickcapture.CaptureTileService"],
     ["service", "app.namepeg.watchchannel.WatchListenerService"],
