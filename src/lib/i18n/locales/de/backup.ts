@@ -30,8 +30,8 @@ export const backup = {
     message: "Deine Einträge sind sicher. Prüfe den freien Speicher und versuch es noch einmal.",
   },
   suggestion: {
-    newPeople_one: "{{count}} neue Person ist nicht gesichert.",
-    newPeople_other: "{{count}} neue Personen sind nicht gesichert.",
+    newPeople_one: "{{count}} Person ohne Backup.",
+    newPeople_other: "{{count}} Personen ohne Backup.",
     oldChanges: "Deine Änderungen sind seit einem Monat nicht gesichert.",
     dismiss: "Backup-Hinweis ausblenden",
   },
@@ -78,8 +78,8 @@ export const restore = {
   },
   done: {
     title: "Backup wiederhergestellt",
-    message_one: "Dein Notizbuch enthält jetzt {{count}} Person.",
-    message_other: "Dein Notizbuch enthält jetzt {{count}} Personen.",
+    message_one: "Dein Notizbuch enthält jetzt {{count}} Person.",
+    message_other: "Dein Notizbuch enthält jetzt {{count}} Personen.",
     showPeople: "Personen ansehen",
   },
   defaultFollowUpLabel: "Wieder melden",

@@ -70,7 +70,7 @@ export const photoRound = {
   title: "Fotos",
   progress: "Fortschritt",
   position: "{{position}} von {{total}}",
-  skip: "Überspringen",
+  skip: "Auslassen",
   added_one: "{{count}} Foto hinzugefügt",
   added_other: "{{count}} Fotos hinzugefügt",
   noneAdded: "Keine Fotos hinzugefügt",
@@ -90,9 +90,8 @@ export const sketch = {
 
 export const memoryHooks = {
   edit: "Eselsbrücke ändern: {{hook}}",
-  add: "Eselsbrücke hinzufügen",
-  suggest: "KI-Eselsbrücke",
-  privacy: "Ein Spitzname, auf diesem Gerät erdacht",
+  add: "Eselsbrücke hinzufügen: Was hilft dir beim Merken?",
+  suggest: "KI-Eselsbrücke testen",
   thinking: "Gleich kommt eine Idee…",
   origins: {
     model: "Vom KI-Modell dieses Geräts",
@@ -100,7 +99,7 @@ export const memoryHooks = {
   },
   replaces: "Ersetzt „{{hook}}“",
   editTitle: "Vorschlag anpassen",
-  accept: "Nehmen",
+  accept: "Behalten",
   dismiss: "Vorschlag verwerfen",
   saved: "Eselsbrücke gespeichert",
 }

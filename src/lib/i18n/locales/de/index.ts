@@ -1,3 +1,4 @@
+import type { Translation } from "../../translation"
 import * as addList from "./addList"
 import * as backup from "./backup"
 import * as browse from "./browse"
@@ -10,7 +11,7 @@ import * as reminders from "./reminders"
 import * as settings from "./settings"
 import * as validation from "./validation"
 
-export const de = {
+export const de: Translation = {
   ...addList,
   ...backup,
   ...browse,

@@ -30,9 +30,9 @@ export const purchase = {
     continue: "Weiter",
   },
   status: {
-    free: "{{usedCount}} von {{limit}} Gratis-Plätzen",
+    free: "{{usedCount}} von {{limit}} Plätzen",
     overLimit: "Über dem Gratis-Limit von {{limit}} Personen",
-    payOnce: "Einmal zahlen, kein Limit",
+    payOnce: "Ein Kauf, kein Limit",
     pending: "Kauf wartet auf Freigabe",
     unlock: "Upgrade",
     unlimited: "Beliebig viele Personen",

@@ -33,7 +33,7 @@ export const folders = {
   count_many: "{{count}} de carpetas",
   count_other: "{{count}} carpetas",
   change: "Cambiar las carpetas: {{names}}",
-  addTo: "Añadir a carpeta",
+  addTo: "Elegir carpeta",
   addToNamed: "Añadir a «{{name}}»",
   addExisting: "Añadir desde tu libreta",
   added_one: "{{count}} persona añadida a «{{name}}»",
@@ -82,7 +82,7 @@ export const places = {
   missing: "Ya no hay nadie en este lugar",
   editNamed: "Editar el lugar: {{label}}",
   edit: {
-    title: "Lugar",
+    title: "Editar lugar",
     hint: "El lugar solo cambia para {{name}}.",
     moveHint: "Mueve el mapa para colocar el marcador",
     choose: "Elegir en el mapa",

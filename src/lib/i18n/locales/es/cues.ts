@@ -88,9 +88,8 @@ export const sketch = {
 
 export const memoryHooks = {
   edit: "Editar el truco de memoria: {{hook}}",
-  add: "Añadir un truco de memoria",
+  add: "Añadir un truco de memoria: ¿Qué te ayudará a recordar?",
   suggest: "Probar un truco con IA",
-  privacy: "Un apodo divertido, creado en este dispositivo",
   thinking: "Pensando un truco…",
   origins: {
     model: "Escrito por la IA de este dispositivo",

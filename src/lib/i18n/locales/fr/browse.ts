@@ -33,7 +33,7 @@ export const folders = {
   count_many: "{{count}} de dossiers",
   count_other: "{{count}} dossiers",
   change: "Changer de dossiers : {{names}}",
-  addTo: "Ajouter au dossier",
+  addTo: "Classer",
   addToNamed: "Ajouter à « {{name}} »",
   addExisting: "Ajouter depuis le carnet",
   added_one: "{{count}} personne ajoutée à « {{name}} »",

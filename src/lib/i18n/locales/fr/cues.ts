@@ -88,9 +88,8 @@ export const sketch = {
 
 export const memoryHooks = {
   edit: "Modifier l’aide-mémoire : {{hook}}",
-  add: "Ajouter un aide-mémoire",
+  add: "Ajouter un aide-mémoire : Un détail pour s’en souvenir ?",
   suggest: "Aide-mémoire par IA",
-  privacy: "Un surnom amusant, créé sur cet appareil",
   thinking: "Une idée arrive…",
   origins: {
     model: "Écrit par l’IA de cet appareil",

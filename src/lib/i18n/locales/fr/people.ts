@@ -58,7 +58,7 @@ export const capture = {
   editPlace: "Modifier le lieu : {{label}}",
   more: "Plus",
   less: "Moins",
-  saveAndAddNext: "Valider et suivant",
+  saveAndAddNext: "Enregistrer et continuer",
   saved: "{{name}} est dans le carnet",
   draft: {
     named: "Brouillon : {{name}}",
