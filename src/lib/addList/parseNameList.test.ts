@@ -18,6 +18,18 @@ test.each([
   ["a checklist", "- [ ] Ana\n- [x] Ben"],
   ["indentation", "\tAna\n    Ben"],
   ["a header", "Name\tHook\nAna\t\nBen\t"],
+  ["dashes from Apple Notes", "\t\u2043\tAna\n\t\u2043\tBen"],
+  ["bullets from WhatsApp", "•\u2060  \u2060Ana\n•\u2060  \u2060Ben"],
+  ["directional marks from a contact card", "\u202a1. Ana\u202c\n\u202a2. Ben\u202c"],
+  ["symbols as bullets", "✅ Ana\n➡️ Ben"],
+  ["nested bullets from Word", "\uf0b7\tAna\n\to\tBen"],
+  ["Word's manual line breaks", "Ana\vBen"],
+  ["Markdown", "```text\n1. **Ana**\n2. **Ben**\n```"],
+  ["a rule between lines", "Ana\n-----\nBen"],
+  ["a header above bare numbers", "Name\n1 Ana\n2 Ben"],
+  ["a header above a number column", "No.\tStudent name\n1\tAna\n2\tBen"],
+  ["an empty header above a number column", "\tName\n1\tAna\n2\tBen"],
+  ["a header with a colon", "Names:\nAna\nBen"],
 ])("reads %s", (_description, text) => {
   expect(parseColumns(text)).toEqual([
     ["Ana", ""],
@@ -37,6 +49,22 @@ test.each([
   ["Costa, Ana", "Costa, Ana", ""],
 ])("splits %j", (line, name, hook) => {
   expect(parseColumns(line)).toEqual([[name, hook]])
+})
+
+test.each([
+  "First name\tLast name\tHook\nAna\tCosta\tCello",
+  "#\tSurname\tFirst Name\tHook\n1\tCosta\tAna\tCello",
+  "Name\tVorname\tNotiz\nCosta\tAna\tCello",
+  "Apellidos\tNombre\tNota\nCosta\tAna\tCello",
+  "Nom\tPrénom\tNote\nCosta\tAna\tCello",
+  "Hook\tName\nCello\tAna Costa",
+  "Class 7B\n\nName\tHook\nAna Costa\tCello",
+])("takes the name from the columns that the header of %j names", text => {
+  expect(parseColumns(text)).toEqual([["Ana Costa", "Cello"]])
+})
+
+test("a hook that reads like a column title removes no one", () => {
+  expect(parseNameList("Ana\nBen\nCleo - surname\nDan")).toHaveLength(4)
 })
 
 test("an empty first cell is a missing name, not indentation", () => {

@@ -1,3 +1,5 @@
+import { findHeader } from "./header"
+
 export const MAX_LINE_COUNT = 1000
 
 export type ListedPerson = { lineNumber: number; name: string; hook: string }
@@ -8,15 +10,22 @@ export class TooManyLinesError extends Error {
   }
 }
 
-const LINE_BREAK_PATTERN = /\r\n|[\r\n\u2028\u2029]/
+type Line = { content: string; lineNumber: number }
+
+const LINE_BREAK_PATTERN = /\r\n|[\r\n\v\f\u2028\u2029]/
+/** Chat apps and contact cards add these. The joiners U+200C and U+200D belong to a spelling. */
+const INVISIBLE_PATTERN = /[\0\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g
+const BOLD_PATTERN = /\*\*(.+?)\*\*/g
+/** Nothing, a horizontal rule or a code fence. */
+const BLANK_LINE_PATTERN = /^(?:[-–—=_*]{3,}|```\w*)?$/
 /** A spreadsheet quotes a cell that contains a line break, a tab or a quotation mark. */
 const QUOTED_CELL_PATTERN = /(^|\t)"((?:[^"]|"")*)"(?=\t|$)/gm
-/** "- ", "• ", "[x] ", "1. ", "(2) ", "3 - ", "#4 ", or a first column that is a number. */
+/** "- ", "• ", "✅ ", "[x] ", "1. ", "(2) ", "3 - ", "#4 ", or a first column that is a number. */
 const LIST_MARKER_PATTERN =
-  /^(?:[-–—*+•·◦▪‣●○■☐☑✓\uf0b7]|\[[ x]?\]|\(?\d+[.):]|\d+ [-–—] |\d+\t|#\d+) *\t?/i
+  /^(?:[-–—⁃*+•·・◦▪‣●○■☐☑✓\p{Co}]|\p{S}\ufe0f?(?=\s)|o(?=\t)|\[[ xX]?\]|\(?\d+[.):]|\d+ [-–—] |\d+(?=\t)|#\d+) *\t?/u
 const BARE_NUMBER_PATTERN = /^\d+ +/
 const DASH_SEPARATOR_PATTERN = / [-–—](?: |$)/
-const HEADER_PATTERN = /^((full|first) )?names?$|^(vor)?namen?$|^nombres?$|^(pré)?noms?$/i
+const ROW_NUMBER_PATTERN = /^\s*\d+\.?\s*$/
 
 function unquoteCells(text: string) {
   return text.replace(
@@ -32,36 +41,66 @@ function removeListMarkers(line: string): string {
   return remainder.replace(LIST_MARKER_PATTERN, "")
 }
 
-function splitColumns(line: string) {
-  const separator = line.includes("\t") ? /\t/.exec(line) : DASH_SEPARATOR_PATTERN.exec(line)
-  if (!separator) return { name: line.trim(), hook: "" }
-  const otherCells = line.slice(separator.index + separator[0].length).split("\t")
-  const hook = otherCells
+function splitLines(text: string): Line[] {
+  const plainText = text
+    .replace(INVISIBLE_PATTERN, "")
+    .replaceAll("\u00a0", " ")
+    .replace(BOLD_PATTERN, "$1")
+  return unquoteCells(plainText)
+    .split(LINE_BREAK_PATTERN)
+    .map((content, index) => ({ content, lineNumber: index + 1 }))
+    .filter(({ content }) => !BLANK_LINE_PATTERN.test(content.trim()))
+}
+
+function splitCells(line: string) {
+  return (line.includes("\t") ? line : line.replace(DASH_SEPARATOR_PATTERN, "\t")).split("\t")
+}
+
+function joinCells(cells: string[], separator: string) {
+  return cells
     .map(cell => cell.trim())
     .filter(Boolean)
-    .join(", ")
-  return { name: line.slice(0, separator.index).trim(), hook }
+    .join(separator)
+}
+
+/** Reads a spreadsheet whose header says which columns hold the name. */
+function parseTable(lines: Line[], nameIndexes: number[]): ListedPerson[] {
+  return lines.map(({ content, lineNumber }) => {
+    const cells = content.split("\t")
+    const nameCells = nameIndexes.map(index => cells[index] ?? "")
+    const hookCells = cells.filter(
+      (cell, index) =>
+        !nameIndexes.includes(index) && !(index === 0 && ROW_NUMBER_PATTERN.test(cell))
+    )
+    const name = removeListMarkers(joinCells(nameCells, " "))
+    return { lineNumber, name, hook: joinCells(hookCells, ", ") }
+  })
+}
+
+/** Reads lines that start with the name. */
+function parseLines(lines: Line[]): ListedPerson[] {
+  // In a table, a leading tab is an empty name. Elsewhere it is indentation.
+  const isTable = lines.some(({ content }) => /^ *\S.*\t *\S/.test(removeListMarkers(content)))
+  // "50 Cent" is a name, unless every line starts with a number.
+  const isNumbered = lines.length > 1 && lines.every(({ content }) => /^\s*\d/.test(content))
+
+  return lines.map(({ content, lineNumber }) => {
+    const unmarked = removeListMarkers(content.replace(isTable ? /^ +/ : /^\s+/, ""))
+    const line = isNumbered ? unmarked.replace(BARE_NUMBER_PATTERN, "") : unmarked
+    const [name = "", ...hookCells] = splitCells(line)
+    return { lineNumber, name: name.trim(), hook: joinCells(hookCells, ", ") }
+  })
 }
 
 /** Reads one person per line. It does not validate. Throws `TooManyLinesError` past the limit. */
 export function parseNameList(text: string): ListedPerson[] {
-  const lines = unquoteCells(text.replaceAll("\ufeff", "").replaceAll("\u00a0", " "))
-    .split(LINE_BREAK_PATTERN)
-    .map((content, index) => ({ content, lineNumber: index + 1 }))
-    .filter(({ content }) => content.trim() !== "")
+  const lines = splitLines(text)
   if (lines.length > MAX_LINE_COUNT) throw new TooManyLinesError(lines.length)
 
-  // In a table, a leading tab is an empty name. Elsewhere it is indentation.
-  const isTable = lines.some(({ content }) => /^ *\S.*\t *\S/.test(content))
-  // "50 Cent" is a name, unless every line starts with a number.
-  const isNumbered = lines.length > 1 && lines.every(({ content }) => /^\s*\d/.test(content))
-
-  const people = lines.map(({ content, lineNumber }) => {
-    const unmarked = removeListMarkers(content.replace(isTable ? /^ +/ : /^\s+/, ""))
-    const line = isNumbered ? unmarked.replace(BARE_NUMBER_PATTERN, "") : unmarked
-    return { lineNumber, ...splitColumns(line) }
-  })
-  return HEADER_PATTERN.test(people[0]?.name ?? "") ? people.slice(1) : people
+  const header = findHeader(lines.map(({ content }) => content))
+  if (!header) return parseLines(lines)
+  const personLines = lines.slice(header.lineIndex + 1)
+  return header.hasColumns ? parseTable(personLines, header.nameIndexes) : parseLines(personLines)
 }
 
 /** The inverse of `parseNameList`. */
