@@ -20,6 +20,8 @@ describe("maskText", () => {
     ["Dana", "#DancingDana @dana_k", "#Dancing_____ @______k"],
     ["Dana", "Da\u00adna", "_____"],
     ["Dana", "bandana", "bandana"],
+    ["Sam2", "Sam from row 2", "_____ from row 2"],
+    ["DanaW", "Dana keeps bees", "_____ keeps bees"],
     ["Anne-Marie", "Marie, Anne Marie, Annemarie", "_____, _____, _____"],
     ["Orla O’Dwyer", "O'Dwyer, ODwyer, Dwyer at 5 o'clock", "_____, _____, _____ at 5 o'clock"],
     ["Élodie", "le chat d’Élodie", "le chat d’_____"],
@@ -51,6 +53,7 @@ describe("maskHook", () => {
     ["Al", "Al always talks, Al's hat", "_____ always talks, _____'s hat"],
     ["Élodie", "Eager, Élégante", "_ager, _légante"],
     ["teo", "TOTALLY Tea-Total", "_OTALLY _ea-_otal"],
+    ["Mr Okafor", "Optimistic Okafor", "_ptimistic _____"],
     ["Teo Marín", "Mighty mornings", "Mighty mornings"],
   ])("masks %s in %s", (name, hook, expected) => {
     expect(maskHook(hook, name)).toBe(expected)

@@ -1,3 +1,4 @@
+import { listNameWords } from "@/lib/memoryHooks/nameWords"
 import { getInitial } from "@/lib/text/characters"
 
 import {
@@ -18,6 +19,11 @@ const BLANKS = { name: "_____", initial: "_" }
 /** Between two parts of the name, these join them into one blank. */
 const NAME_JOINER_PATTERN = /^[ '-]$/
 
+/** The letter that a suggested hook alliterates with: "O" for "Mr Okafor". */
+export function getHintInitial(name: string) {
+  return getInitial(listNameWords(name).join(" "))
+}
+
 function isHiddenInitial(characters: Character[], index: number, foldedInitial: string) {
   const character = characters[index]
   return (
@@ -31,7 +37,7 @@ function isHiddenInitial(characters: Character[], index: number, foldedInitial: 
 export function splitMaskedText(text: string, name: string, { hidesInitials = false } = {}) {
   const characters = splitCharacters(text)
   const nameIndexes = findNameIndexes(characters, name)
-  const foldedInitial = foldText(getInitial(name))
+  const foldedInitial = foldText(getHintInitial(name))
   const segments: Segment[] = []
 
   characters.forEach((character, index) => {

@@ -11,7 +11,8 @@ const UNSPACED_PATTERN =
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\p{sc=Tibetan}\p{sc=Arabic}\p{sc=Hebrew}]/u
 const HAN_PATTERN = /\p{sc=Han}/gu
 const HANGUL_RUN_PATTERN = /\p{sc=Hangul}+/gu
-const PART_SEPARATOR_PATTERN = /['\-\p{sc=Han}]/u
+const PART_SEPARATOR_PATTERN = /['\-\p{N}\p{sc=Han}]/u
+const CASE_CHANGE_PATTERN = /(\p{Ll})(\p{Lu})/gu
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60
 /** Below this length, a part followed by "s" is usually another word ("Al", "als"). */
 const MIN_SUFFIXED_LENGTH = 3
@@ -61,11 +62,15 @@ function listNameParts(name: string) {
   const hangulPairs = (foldedName.match(HANGUL_RUN_PATTERN) ?? []).flatMap(run =>
     windowed([...run], 2).map(pair => pair.join(""))
   )
+  // "Dana" of "DanaW", "Sam" of "Sam2", and "Dwyer" of "O'Dwyer".
+  const wordParts = (
+    foldText(name.replace(CASE_CHANGE_PATTERN, "$1-$2")).match(WORD_PATTERN) ?? []
+  ).flatMap(word => word.split(PART_SEPARATOR_PATTERN))
   return uniq([
     foldedName,
     ...words,
-    // "Dwyer" of "O'Dwyer", but not the "o" that "o'clock" also has.
-    ...words.flatMap(word => word.split(PART_SEPARATOR_PATTERN)).filter(part => part.length > 1),
+    // Not the "o" of "O'Dwyer", which "o'clock" also has.
+    ...wordParts.filter(part => part.length > 1),
     ...words.map(word => word.replaceAll("'", " ")),
     // Joined spellings, as in an email address.
     ...[...words, words.join("")].map(word => word.replace(/['-]/g, "")),

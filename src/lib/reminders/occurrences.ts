@@ -4,7 +4,7 @@ import { maxBy, sortBy, uniqBy } from "es-toolkit/array"
 import type { FollowUp, QuizStat, Records, ReminderMode, ReminderPlan } from "@/lib/records/types"
 import { HOUR_MS, MINUTE_MS } from "@/lib/time/durations"
 
-type Recall = { type: "recall"; at: number; personId: string; mode: ReminderMode }
+export type Recall = { type: "recall"; at: number; personId: string; mode: ReminderMode }
 
 /** One moment at which the user is notified. */
 export type Occurrence =

@@ -150,6 +150,12 @@ test("a quiz reminder masks the name in the hook and the place", () => {
   expect(notification?.body.text).toBe("_____ always talks\nCafé _____ · Yesterday, 10:00")
 })
 
+test("a quiz reminder has no date whose blank would give away the name Jan", () => {
+  const [notification] = planFor([{ name: "Jan", offsetsMin: [10080] }])
+
+  expect(notification?.body.text).toBe("Café Lark · Met 7 days ago")
+})
+
 test("a quiz reminder without a hook uses the masked note", () => {
   expect(planFor([{ note: "Dana keeps bees" }])[0]?.body.text).toMatch(/^_____ keeps bees\n/)
 })

@@ -1,15 +1,17 @@
 import type { TFunction } from "i18next"
 
+import { formatMetLabel } from "@/lib/quiz/labels"
 import { maskHook, maskText } from "@/lib/quiz/mask"
 import type { Person, Records } from "@/lib/records/types"
 import type { Settings } from "@/lib/settings/schema"
-import { createDateFormat } from "@/lib/time/dateFormat"
+import { countCalendarDays, createDateFormat } from "@/lib/time/dateFormat"
 import type { LocalNotification, NotificationBody, NotificationRoute } from "@/services/notifier"
 
 import {
   getOccurrenceId,
   listOccurrences,
   type Occurrence,
+  type Recall,
   type ScheduleRecords,
 } from "./occurrences"
 
@@ -82,7 +84,7 @@ function createDetailedContent(
   const person = getPerson(records, occurrence.personId)
   const { name, hook } = person
   const note = person.note && person.note.length <= MAX_NOTE_LENGTH ? person.note : null
-  const meeting = describeMeeting(person, records, settings, occurrence.at)
+  const meeting = describeMeeting(person, records, settings, occurrence)
   if (occurrence.mode === "show") {
     return { title: name, text: joinLines(hook ?? note, meeting), mode: "show" }
   }
@@ -97,15 +99,19 @@ function getPerson({ people }: NotificationRecords, personId: string) {
   return person
 }
 
-/** "Café Lark · Yesterday, 9:40", relative to `deliveryTime`. */
+/** "Café Lark · Yesterday, 9:40", relative to the delivery of `recall`. */
 function describeMeeting(
   { placeId, metAt }: Person,
   { places }: NotificationRecords,
   settings: PlanSettings,
-  deliveryTime: number
+  recall: Recall
 ) {
   const placeLabel = placeId && places.get(placeId)?.label
-  const time = createDateFormat({ ...settings, now: deliveryTime }).formatDayAndTime(metAt)
+  // An earlier day is written with its month, and "13 _____" would give away the name Jan.
+  const hidesDate = recall.mode === "quiz" && countCalendarDays(metAt, recall.at) > 1
+  const time = hidesDate
+    ? formatMetLabel(settings.t, metAt, recall.at)
+    : createDateFormat({ ...settings, now: recall.at }).formatDayAndTime(metAt)
   return placeLabel ? `${placeLabel} · ${time}` : time
 }
 
