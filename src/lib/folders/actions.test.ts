@@ -7,6 +7,7 @@ import {
   deleteFolder,
   DuplicateFolderNameError,
   renameFolder,
+  restoreFolder,
 } from "./actions"
 
 test.each([
@@ -68,4 +69,16 @@ test("deleting a folder keeps a member's other folders", async () => {
   await deleteFolder(services, choir.id)
 
   expect(await listStored(services, "people")).toMatchObject([{ folderIds: [work.id] }])
+})
+
+test("undoing a deletion gives the members to a new folder of the same name", async () => {
+  const services = await createTestServices()
+  const folder = await createFolder(services, "Choir")
+  await seedPerson(services, { name: "Dana", folderIds: [folder.id] })
+  const deletedFolder = await deleteFolder(services, folder.id)
+  const newFolder = await createFolder(services, "choir")
+
+  await restoreFolder(services, deletedFolder)
+
+  expect(await listStored(services, "people")).toMatchObject([{ folderIds: [newFolder.id] }])
 })

@@ -21,12 +21,17 @@ async function requireFolder(writer: RecordWriter, folderId: string) {
   return folder
 }
 
-async function putFolder(writer: RecordWriter, fields: Folder) {
-  const folder = folderSchema.validateSync(fields)
+/** Another folder that has the name of `folder`, ignoring case. */
+async function findConflictingFolder(writer: RecordWriter, folder: Folder) {
   const nameKey = getFolderNameKey(folder.name)
-  const conflictingFolder = (await writer.list("folders")).find(
+  return (await writer.list("folders")).find(
     other => other.id !== folder.id && getFolderNameKey(other.name) === nameKey
   )
+}
+
+async function putFolder(writer: RecordWriter, fields: Folder) {
+  const folder = folderSchema.validateSync(fields)
+  const conflictingFolder = await findConflictingFolder(writer, folder)
   if (conflictingFolder) throw new DuplicateFolderNameError(conflictingFolder.id)
   await writer.put("folders", [folder])
   return folder
@@ -94,10 +99,12 @@ export function deleteFolder(services: Services, folderId: string) {
   })
 }
 
+/** When another folder has taken the name since, the members join that one. */
 export function restoreFolder(services: Services, { folder, memberIds }: DeletedFolder) {
   return writeRecords(services, async writer => {
-    await putFolder(writer, folder)
+    const target =
+      (await findConflictingFolder(writer, folder)) ?? (await putFolder(writer, folder))
     const people = await writer.listWhere("people", "id", memberIds)
-    await addMembers(writer, people, folder.id, services.clock.getNow())
+    await addMembers(writer, people, target.id, services.clock.getNow())
   })
 }
