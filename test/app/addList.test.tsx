@@ -43,7 +43,7 @@ test("a pasted class of 120 reaches the first quiz card in three taps", async ()
 
 test("people are saved with their hooks into the chosen folder", async () => {
   const services = await openAddList()
-  await press(/^Folder/)
+  await press("Add to folder")
   await press(/^7B/, "checkbox")
   await press("Done")
   await typeInto("Names", "Ana\tCello\nBen")
