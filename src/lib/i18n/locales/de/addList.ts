@@ -1,5 +1,5 @@
 export const addList = {
-  title: "Liste einfügen",
+  title: "Namensliste",
   instructions:
     "Füge einen Namen pro Zeile ein. Eine Eselsbrücke folgt nach einem Strich oder in einer zweiten Tabellenspalte.",
   names: "Namen",

@@ -99,7 +99,7 @@ export const memoryHooks = {
   },
   replaces: "Ersetzt „{{hook}}“",
   editTitle: "Vorschlag anpassen",
-  accept: "Behalten",
+  accept: "Übernehmen",
   dismiss: "Vorschlag verwerfen",
   saved: "Eselsbrücke gespeichert",
 }

@@ -33,7 +33,7 @@ export const common = {
 
 export const tabs = {
   People: "Personas",
-  Quiz: "Repaso",
+  Quiz: "Test",
   FollowUps: "Tareas",
   Settings: "Ajustes",
   due_one: "{{count}} pendiente",

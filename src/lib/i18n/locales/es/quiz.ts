@@ -1,5 +1,5 @@
 export const quiz = {
-  title: "Repaso",
+  title: "Test",
   position: "{{current}} de {{total}}",
   positionLabel: "Tarjetas respondidas",
   showName: "Ver el nombre",

@@ -103,7 +103,7 @@ export const privacy = {
   topics: {
     notebook: {
       title: "Tu libreta",
-      text: "Los nombres, las notas, las imágenes, los lugares y los resultados de los repasos se guardan en este dispositivo. Las fotos se guardan sin datos de ubicación.",
+      text: "Los nombres, las notas, las imágenes, los lugares y los resultados de los test se guardan en este dispositivo. Las fotos se guardan sin datos de ubicación.",
     },
     voice: {
       title: "Tu voz y los trucos con IA",

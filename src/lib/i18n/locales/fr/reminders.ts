@@ -57,7 +57,7 @@ export const reminders = {
     count: "Nombre",
     unit: "Unité",
     invalid: "Saisissez un nombre entier de 1 à {{max}}",
-    units: { minute: "Minutes", hour: "Heures", day: "Jours", week: "Semaines" },
+    units: { minute: "Minutes", hour: "Heures", day: "Jours", week: "Sem." },
   },
   intervals: {
     minute_one: "{{count}} min",
@@ -85,7 +85,7 @@ export const followUps = {
   editTitle: "Modifier le suivi",
   label: "Titre",
   labelPlaceholder: "Envoyer les photos",
-  nextWeek: "Dans une semaine",
+  nextWeek: "Dans 7 j",
   date: "Date",
   time: "Heure",
   setTime: "Choisir l’heure",

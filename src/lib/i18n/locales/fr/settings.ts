@@ -33,7 +33,7 @@ export const purchase = {
   status: {
     free: "Places gratuites : {{usedCount}} sur {{limit}}",
     overLimit: "Limite de {{limit}} places gratuites dépassée",
-    payOnce: "Un achat, plus de limite",
+    payOnce: "Illimité en un achat",
     pending: "Achat en attente de validation",
     unlock: "Débloquer",
     unlimited: "Places illimitées",
