@@ -62,6 +62,17 @@ describe("Android project", () => {
     )
   })
 
+  // WorkManager and Notifee create these by reflection. Their own rules keep only the class, and
+  // from Android Gradle Plugin 9 such a rule no longer keeps the default constructor.
+  it.each(["androidx.room.RoomDatabase", "androidx.work.InputMerger"])(
+    "keeps the constructor of each %s in a minified build",
+    className => {
+      expect(project.readFile("android/app/proguard-rules.pro")).toContain(
+        `-keep class * extends ${className} { <init>(); }`
+      )
+    }
+  )
+
   it("disables cloud backup", () => {
     expect(appManifest.application?.[0]?.$["android:allowBackup"]).toBe("false")
   })
