@@ -85,6 +85,15 @@ test("base64 content is stored as bytes in the document directory", async () => 
   expect(await new File(Paths.document, "images", "dana.png").text()).toBe("png bytes")
 })
 
+test("a stored file name resolves in a document directory that has moved", () => {
+  const imageStore = createImageStore()
+  const movedDirectory = new Directory("file:///moved/")
+  const documentSpy = jest.spyOn(Paths, "document", "get").mockReturnValue(movedDirectory)
+
+  expect(imageStore.getUri("dana.jpg")).toBe("file:///moved/images/dana.jpg")
+  documentSpy.mockRestore()
+})
+
 test("a fresh install lists no files", async () => {
   expect(await createImageStore().list()).toEqual([])
 })

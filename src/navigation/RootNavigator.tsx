@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { useState } from "react"
 
 import { OverlayHost } from "@/components/ui/overlay/OverlayHost"
+import { useOverlayStore } from "@/components/ui/overlay/overlayStore"
 import { useThemeColors } from "@/hooks/useThemeColors"
 import { AddListScreen } from "@/screens/AddListScreen"
 import { BackupScreen } from "@/screens/BackupScreen"
@@ -32,6 +33,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>()
 export function RootNavigator() {
   const { background, card } = useThemeColors()
   const [isReady, setIsReady] = useState(false)
+  const overlays = useOverlayStore(state => state.overlays)
 
   useRouteRequests(isReady)
 
@@ -44,7 +46,11 @@ export function RootNavigator() {
     >
       {/* No screen is a native modal, which would be drawn above the lock gate. */}
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          // The iOS swipe would remove the screen together with its sheet and the text typed there.
+          gestureEnabled: !overlays.some(overlay => overlay.routeKey === route.key),
+        })}
         screenLayout={({ route, children }) => (
           <OverlayHost routeKey={route.key}>{children}</OverlayHost>
         )}

@@ -2,14 +2,15 @@ import { StackActions } from "@react-navigation/native"
 import { useEffect } from "react"
 
 import { openCapture } from "@/components/capture/openCapture"
-import { closeAllOverlays } from "@/components/ui/overlay/overlayStore"
+import { closeAllOverlays, hasUnsavedOverlay } from "@/components/ui/overlay/overlayStore"
+import { confirmDiscard } from "@/components/ui/overlay/showDialog"
 import { useServices } from "@/hooks/useServices"
 import { handleDeepLink, useRouteRequestStore, type RouteRequest } from "@/lib/launch/routeRequests"
 import { useLockStore } from "@/lib/lock/store"
 
 import { navigationRef } from "./navigationRef"
 
-function openRoute(request: RouteRequest) {
+async function openRoute(request: RouteRequest) {
   // Capture opens over the current screen, so that nothing typed there is lost.
   if (request.type === "capture") return openCapture()
   if (request.type === "person") {
@@ -19,6 +20,7 @@ function openRoute(request: RouteRequest) {
     const scope = { type: "people" as const, personIds: [request.personId] }
     return navigationRef.dispatch(StackActions.push("QuizSession", { scope }))
   }
+  if (hasUnsavedOverlay() && !(await confirmDiscard())) return
   closeAllOverlays()
   const screen = request.type === "quiz" ? "Quiz" : "FollowUps"
   navigationRef.navigate("Tabs", { screen }, { pop: true })
@@ -38,6 +40,6 @@ export function useRouteRequests(isNavigatorReady: boolean) {
   useEffect(() => {
     if (!request || !isNavigatorReady || isLocked) return
     useRouteRequestStore.setState({ request: null })
-    openRoute(request)
+    void openRoute(request)
   }, [request, isNavigatorReady, isLocked])
 }

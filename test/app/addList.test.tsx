@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native"
 
 import { createTestServices } from "@test/support/createTestServices"
-import { press, renderApp, typeInto } from "@test/support/renderApp"
+import { press, renderApp, simulate, typeInto } from "@test/support/renderApp"
 import { listStored, seedPerson, seedPurchase, seedRecords } from "@test/support/seed"
 
 const CLASS_LIST = Array.from(
@@ -112,6 +112,33 @@ test("the waiting list is saved after the purchase", async () => {
   await press(/^Buy/)
 
   expect(await listNewPeople(services)).toHaveLength(3)
+})
+
+async function leaveUpgradeWithPendingPurchase() {
+  const services = await previewList("Ana\nBen\nCleo", { hasPaid: false })
+  services.billing.buyOutcome = "pending"
+  await press("Add 3 people")
+  await press(/^Buy/)
+  await press("Back")
+  return services
+}
+
+test("a purchase approved after a shorter list was saved does not save it again", async () => {
+  const services = await leaveUpgradeWithPendingPurchase()
+  await press("Remove Cleo")
+  await press("Add 2 people")
+  await simulate(() => services.billing.setState("purchased"))
+
+  expect(await listNewPeople(services)).toHaveLength(2)
+})
+
+test("a purchase approved while the text is being edited leaves the text alone", async () => {
+  const services = await leaveUpgradeWithPendingPurchase()
+  await press("Back to the text")
+  await simulate(() => services.billing.setState("purchased"))
+
+  expect(screen.queryAllByText("Added 0 people")).toEqual([])
+  expect(screen.getByDisplayValue("Ana\nBen\nCleo")).toBeOnTheScreen()
 })
 
 test("a failed write saves no one", async () => {

@@ -184,6 +184,20 @@ describe("drafts", () => {
     expect(await listStored(services, "places")).toMatchObject([{ label: "Café Lark" }])
   })
 
+  test("the person after yesterday's draft is saved at today's place", async () => {
+    const services = await typeDraft()
+    await simulate(() => services.clock.advance(86_400_000))
+    services.placeLabeler.result = { label: "Home", locality: "Porto", country: "Portugal" }
+    await restartApp(services)
+    await press("Add someone")
+    await press("Resume")
+    await press("Save & add next")
+    await typeInto("Name", "Ben")
+    await press("Save")
+
+    expect((await listStored(services, "places")).at(-1)).toMatchObject({ label: "Home" })
+  })
+
   test("saving someone else keeps the draft", async () => {
     await restartApp(await typeDraft())
     await capturePerson("Ben")

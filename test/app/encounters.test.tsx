@@ -1,8 +1,10 @@
 import { screen } from "@testing-library/react-native"
 
 import { DAY_MS } from "@/lib/time/durations"
+import { CAFE_POSITION } from "@test/fakes/FakeLocationProvider"
 import { createTestServices } from "@test/support/createTestServices"
 import {
+  advanceTime,
   capturePerson,
   getListedTexts,
   openPerson,
@@ -70,6 +72,44 @@ test("search covers the note and place of a meeting", async () => {
 
   expect(screen.getByText("Sam")).toBeOnTheScreen()
   expect(screen.queryByText("Ana")).toBeNull()
+})
+
+test("the label of a meeting can be cleared", async () => {
+  await meetSamAgain()
+  await press(/^Met again, /)
+  await typeInto("Place", "")
+  await press("Save")
+
+  expect(screen.getByRole("button", { name: /^Met again, Pinned location/ })).toBeOnTheScreen()
+})
+
+async function editMeetingBeforeFix() {
+  const services = await renderWithFullNotebook()
+  services.location.fixDelayMs = 5000
+  await openPerson("Sam")
+  await press("Met again")
+  await press(/^Met again, /)
+  return services
+}
+
+test("a meeting that was labelled before its fix arrived gets its pin", async () => {
+  const services = await editMeetingBeforeFix()
+  await typeInto("Place", "Dog park")
+  await press("Save")
+  await advanceTime(5000)
+
+  expect(await listStored(services, "places")).toContainEqual(
+    expect.objectContaining({ ...CAFE_POSITION, label: "Dog park" })
+  )
+})
+
+test("saving a note keeps a label that arrived while it was typed", async () => {
+  await editMeetingBeforeFix()
+  await typeInto("Note", "New puppy")
+  await advanceTime(5000)
+  await press("Save")
+
+  expect(screen.getByRole("button", { name: /^Met again, Café Lark/ })).toBeOnTheScreen()
 })
 
 test("a meeting can be removed", async () => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 
+import { requestRoute } from "@/lib/launch/routeRequests"
 import type { FollowUp } from "@/lib/records/types"
 import { MINUTE_MS } from "@/lib/time/durations"
 import { setTimeZone } from "@test/setup/setTimeZone"
@@ -144,6 +145,28 @@ test("a double tap on Done completes one follow-up", async () => {
   }
 
   expect(notifier.pending).toHaveLength(1)
+})
+
+test("a double tap on Snooze moves a follow-up by one day", async () => {
+  const { notifier } = await renderWithFollowUps({ dueAt: toTimestamp("2027-01-14T09:00") })
+  await openTab("Follow-ups")
+
+  for (const delayMs of [150, 1000]) {
+    await fireEvent.press(screen.getByRole("button", { name: `Snooze: ${LABEL}` }))
+    await advanceTime(delayMs)
+  }
+
+  expect(notifier.pending).toMatchObject([{ at: toTimestamp("2027-01-15T09:00") }])
+})
+
+test("a tap on a notification asks before it discards a typed label", async () => {
+  await renderWithFollowUps()
+  await startFollowUp()
+
+  await simulate(() => requestRoute({ type: "followUps" }))
+  await press("Keep editing")
+
+  expect(screen.getByDisplayValue(LABEL)).toBeOnTheScreen()
 })
 
 test.each(["Done", "Snooze"])("Undo reverts %s", async action => {

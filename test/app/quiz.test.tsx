@@ -158,6 +158,13 @@ describe("the card", () => {
     expect(screen.getByLabelText("Tattooed _____ pours espresso")).toBeOnTheScreen()
   })
 
+  test("Hint skips a title", async () => {
+    await renderQuiz([{ name: "Mr Okafor" }])
+    await press("Hint")
+
+    expect(screen.getByText("Starts with O")).toBeOnTheScreen()
+  })
+
   test("a tap turns a revealed card back to its cues", async () => {
     await renderQuiz([TEO])
     await press("Show name")

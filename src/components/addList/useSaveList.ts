@@ -17,7 +17,11 @@ export function useSaveList(people: ReviewedPerson[], folderIds: string[]) {
   const [isSaving, setIsSaving] = useState(false)
   // State alone would let a second tap through before the next render.
   const isSaveRunning = useRef(false)
-  const openUpgrade = useRetryAfterUpgrade(() => save())
+  const validPeople = people.filter(person => !person.error)
+  // A pending purchase can complete after the user has saved a shorter list or left the preview.
+  const openUpgrade = useRetryAfterUpgrade(() => {
+    if (savedIds === null && validPeople.length > 0) void save()
+  })
 
   async function undoSave(personIds: string[]) {
     await deletePeople(services, personIds)
@@ -26,9 +30,7 @@ export function useSaveList(people: ReviewedPerson[], folderIds: string[]) {
   }
 
   async function addValidPeople() {
-    const newPeople = people
-      .filter(person => !person.error)
-      .map(({ name, hook }) => ({ name, hook, folderIds }))
+    const newPeople = validPeople.map(({ name, hook }) => ({ name, hook, folderIds }))
     const personIds = (await addPeople(services, newPeople)).map(person => person.id)
     setSavedIds(personIds)
     services.haptics.play("success")

@@ -20,7 +20,8 @@ import { SavedOffers } from "./SavedOffers"
 import { useCaptureSubmit } from "./useCaptureSubmit"
 import { useDraftAutosave } from "./useDraftAutosave"
 
-const EMPTY_SESSION_LIFETIME_MS = 15 * MINUTE_MS
+/** After this long the user may be somewhere else. */
+const SESSION_LIFETIME_MS = 15 * MINUTE_MS
 
 export type CaptureOptions = { name?: string; folderId?: string; startsListening?: boolean }
 
@@ -45,16 +46,21 @@ export function CaptureSheet({ name = "", folderId, startsListening = false }: C
     form.setFocus("name")
   }
 
+  const isExpired = () => services.clock.getNow() - session.metAt > SESSION_LIFETIME_MS
+
   // An empty sheet left open in a pocket must not give the next person an old time and place.
   useOnForeground(() => {
     const values = form.getValues()
-    const isExpired = services.clock.getNow() - session.metAt > EMPTY_SESSION_LIFETIME_MS
-    if (isExpired && !hasPersonalInput(values))
+    if (isExpired() && !hasPersonalInput(values))
       switchSession(startSession(services, { folderIds: values.folderIds }))
   })
 
   function startNextPerson({ placeLabel, folderIds }: CaptureValues) {
-    switchSession(startSession(services, { placeLabel, folderIds }, session.detection))
+    switchSession(
+      isExpired()
+        ? startSession(services, { folderIds })
+        : startSession(services, { placeLabel, folderIds }, session.detection)
+    )
   }
 
   const { submit, hasFailed } = useCaptureSubmit(form, session, {

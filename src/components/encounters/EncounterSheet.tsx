@@ -34,8 +34,11 @@ export function EncounterSheet({
   })
   const { isDirty } = useFormState({ control: form.control })
 
-  const save = form.handleSubmit(async values => {
-    if (await reportFailure(updateEncounter(services, encounter.id, values))) close()
+  const save = form.handleSubmit(async ({ note, placeLabel }) => {
+    // An untouched label is left out, because a late one may have arrived meanwhile.
+    const isLabelChanged = placeLabel !== (place?.label ?? null)
+    const changes = { note, placeLabel: isLabelChanged ? placeLabel : undefined }
+    if (await reportFailure(updateEncounter(services, encounter.id, changes))) close()
   })
 
   async function remove() {

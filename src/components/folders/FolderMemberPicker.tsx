@@ -2,6 +2,7 @@ import { useDeferredValue, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { KeyboardStickyView } from "react-native-keyboard-controller"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { PeopleList } from "@/components/people/PeopleList"
 import { SelectionHeader } from "@/components/people/SelectionHeader"
@@ -27,6 +28,7 @@ type FolderMemberPickerProps = {
 export function FolderMemberPicker({ folder, candidates, selection }: FolderMemberPickerProps) {
   const { t } = useTranslation()
   const services = useServices()
+  const insets = useSafeAreaInsets()
   const [typedQuery, setTypedQuery] = useState("")
   const matches = searchEntries(candidates, useDeferredValue(typedQuery))
   const { selectedPeople, stop } = selection
@@ -49,7 +51,7 @@ export function FolderMemberPicker({ folder, candidates, selection }: FolderMemb
         <Text className="p-6 text-center text-muted-foreground">{t("people.noResults.title")}</Text>
       )}
       <PeopleList sections={[{ title: null, entries: matches }]} selection={selection} />
-      <KeyboardStickyView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <Button
           variant="raised"
           className="mx-4 mb-3 mt-2"

@@ -2,9 +2,11 @@ import { useScrollToTop } from "@react-navigation/native"
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
 import { useRef } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
 import { CardSegment } from "@/components/ui/CardSegment"
 import { SectionHeading } from "@/components/ui/SectionHeading"
+import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard"
 import type { AgendaItem } from "@/lib/followUps/agenda"
 import { mergeClasses } from "@/lib/theme/mergeClasses"
 
@@ -24,6 +26,7 @@ function getItemKey(item: AgendaItem) {
 export function AgendaList({ items }: { items: AgendaItem[] }) {
   const { t } = useTranslation()
   const listRef = useRef<FlashListRef<AgendaItem>>(null)
+  const { pointerEvents, startGuard } = useDoubleTapGuard()
   useScrollToTop(listRef)
 
   function renderItem({ item, index }: { item: AgendaItem; index: number }) {
@@ -44,7 +47,7 @@ export function AgendaList({ items }: { items: AgendaItem[] }) {
         isLast={items[index + 1]?.type !== item.type}
       >
         {item.type === "followUp" ? (
-          <FollowUpRow followUp={item.followUp} section={item.section} />
+          <FollowUpRow followUp={item.followUp} section={item.section} onSnooze={startGuard} />
         ) : (
           <BirthdayRow birthday={item.birthday} />
         )}
@@ -53,14 +56,16 @@ export function AgendaList({ items }: { items: AgendaItem[] }) {
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={getItemKey}
-      getItemType={item => item.type}
-      contentContainerStyle={CONTENT_STYLE}
-      maintainVisibleContentPosition={POSITION_MAINTENANCE}
-    />
+    <View className="flex-1" style={{ pointerEvents }}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={item => item.type}
+        contentContainerStyle={CONTENT_STYLE}
+        maintainVisibleContentPosition={POSITION_MAINTENANCE}
+      />
+    </View>
   )
 }

@@ -19,7 +19,9 @@ import { useFollowUpActions } from "./useFollowUpActions"
 /** Below this width at the default text size, Snooze is only an icon. */
 const MIN_WIDTH_FOR_LABEL = 360
 
-export function FollowUpRow({ followUp, section }: { followUp: FollowUp; section: DueSection }) {
+type FollowUpRowProps = { followUp: FollowUp; section: DueSection; onSnooze: () => void }
+
+export function FollowUpRow({ followUp, section, onSnooze }: FollowUpRowProps) {
   const { t } = useTranslation()
   const dateFormat = useDateFormat()
   const openPerson = useOpenPerson()
@@ -32,6 +34,11 @@ export function FollowUpRow({ followUp, section }: { followUp: FollowUp; section
     section === "today" && followUp.hasTime
       ? dateFormat.formatTime(followUp.dueAt)
       : formatDueTime(followUp, dateFormat)
+
+  function snooze() {
+    onSnooze()
+    void snoozeOneDay(followUp)
+  }
 
   return (
     <View className="flex-row items-center pl-1.5 pr-3.5">
@@ -67,14 +74,14 @@ export function FollowUpRow({ followUp, section }: { followUp: FollowUp; section
           icon={AlarmClock}
           label={t("followUps.snoozeItem", { label })}
           className="rounded-full bg-muted"
-          onPress={() => snoozeOneDay(followUp)}
+          onPress={snooze}
         />
       ) : (
         <Chip
           icon={AlarmClock}
           label={t("followUps.snooze")}
           accessibilityLabel={t("followUps.snoozeItem", { label })}
-          onPress={() => snoozeOneDay(followUp)}
+          onPress={snooze}
         />
       )}
     </View>

@@ -1,4 +1,5 @@
 import dayjs from "dayjs"
+import { upperFirst } from "es-toolkit/string"
 import { useMemo } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -16,7 +17,9 @@ export function useDateSections(entries: PersonEntry[]): PeopleSection[] {
     () =>
       groupByPeriod(entries, startOfDay).map(({ period, entries }) => ({
         title:
-          period.type === "month" ? formatMonthAndYear(period.startsAt) : t(`dates.${period.type}`),
+          period.type === "month"
+            ? upperFirst(formatMonthAndYear(period.startsAt))
+            : t(`dates.${period.type}`),
         entries,
       })),
     [entries, startOfDay, formatMonthAndYear, t]

@@ -17,9 +17,8 @@ import { usePlaceLabel } from "@/hooks/usePlaceLabel"
 import { useServices } from "@/hooks/useServices"
 import type { PersonEntry } from "@/lib/people/entries"
 import { formatMetLabel } from "@/lib/quiz/labels"
-import { maskText, splitMaskedText } from "@/lib/quiz/mask"
+import { getHintInitial, maskText, splitMaskedText } from "@/lib/quiz/mask"
 import { updateSettings, useSettingsStore } from "@/lib/settings/store"
-import { getInitial } from "@/lib/text/characters"
 import { getHue, type Hue } from "@/lib/theme/hues"
 import { mergeClasses } from "@/lib/theme/mergeClasses"
 
@@ -41,7 +40,7 @@ export function CardFront({ entry, onPress }: { entry: PersonEntry; onPress: () 
   const placeLabel = usePlaceLabel(place)
   const hasPicture = !!(person.photoUri ?? person.sketchUri)
   const isPictureVisible = hasPicture && showsPictures
-  const initial = getInitial(person.name)
+  const initial = getHintInitial(person.name)
   const hintText = t("quiz.card.startsWith", { initial })
 
   function showHint() {

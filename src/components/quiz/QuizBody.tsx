@@ -3,11 +3,11 @@ import { ScrollView, View } from "react-native"
 
 import { ProgressBar } from "@/components/ui/ProgressBar"
 import { Text } from "@/components/ui/Text"
+import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard"
 
 import { BatchSummary } from "./BatchSummary"
 import { NoCards } from "./NoCards"
 import { QuizCard } from "./QuizCard"
-import { useDoubleTapGuard } from "./useDoubleTapGuard"
 import type { Quiz } from "./useQuizSession"
 
 type QuizBodyProps = {

@@ -2,6 +2,7 @@ import type { ReactNode } from "react"
 import { ScrollView, View } from "react-native"
 
 import type { Hue } from "@/lib/theme/hues"
+import { mergeClasses } from "@/lib/theme/mergeClasses"
 
 import { Icon, type IconComponent } from "./Icon"
 import { NameBadge } from "./NameBadge"
@@ -15,6 +16,8 @@ type EmptyStateProps = {
   picture?: ReactNode
   title: string
   message?: string
+  /** Leaves out the picture and aligns the rest to the top, for use above the keyboard. */
+  isCompact?: boolean
   /** The actions. */
   children?: ReactNode
 }
@@ -26,26 +29,33 @@ export function EmptyState({
   picture,
   title,
   message,
+  isCompact = false,
   children,
 }: EmptyStateProps) {
   return (
     <ScrollView
       className="flex-1"
-      contentContainerClassName="grow items-center justify-center gap-2 px-6 py-6"
+      contentContainerClassName={mergeClasses(
+        "grow items-center gap-2 px-6",
+        !isCompact && "justify-center py-6"
+      )}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
     >
-      <View aria-hidden className="mb-5">
-        {picture}
-        {icon && (
-          <NameBadge
-            hue={hue}
-            className="w-44 -rotate-3"
-            contentClassName="h-[72px] items-center justify-center"
-          >
-            <Icon icon={icon} color={`${hue}-label`} size={36} />
-          </NameBadge>
-        )}
-      </View>
+      {!isCompact && (
+        <View aria-hidden className="mb-5">
+          {picture}
+          {icon && (
+            <NameBadge
+              hue={hue}
+              className="w-44 -rotate-3"
+              contentClassName="h-[72px] items-center justify-center"
+            >
+              <Icon icon={icon} color={`${hue}-label`} size={36} />
+            </NameBadge>
+          )}
+        </View>
+      )}
       <Text role="heading" variant="heading" className="max-w-72 text-center">
         {title}
       </Text>

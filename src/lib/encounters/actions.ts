@@ -1,6 +1,7 @@
 import { attachDetection, type PlaceDetection } from "@/lib/places/detectPlace"
-import { applyTypedLabel, EMPTY_PLACE_DETAILS, type PlaceDetails } from "@/lib/places/placeDetails"
+import type { PlaceDetails } from "@/lib/places/placeDetails"
 import { removeUnusedPlaces } from "@/lib/places/removeUnusedPlaces"
+import { putMeetingPlace } from "@/lib/places/updatePersonPlace"
 import { writeRecords } from "@/lib/records/access"
 import type { RecordWriter } from "@/lib/records/RecordWriter"
 import type { Encounter } from "@/lib/records/types"
@@ -43,25 +44,22 @@ export async function addEncounter(
   return encounter
 }
 
+/** An undefined `placeLabel` is kept, and a null one is removed. */
 export function updateEncounter(
   services: Services,
   encounterId: string,
-  { note, placeLabel }: { note: string | null; placeLabel: string | null }
+  { note, placeLabel }: { note: string | null; placeLabel?: string | null }
 ) {
   return writeRecords(services, async writer => {
     const encounter = await writer.get("encounters", encounterId)
     if (!encounter) throw new Error(`No encounter with encounterId ${encounterId}`)
-    const place = (await writer.get("places", encounter.placeId)) ?? EMPTY_PLACE_DETAILS
-    const placeDetails = applyTypedLabel(place, placeLabel)
-    if (placeDetails === place) {
-      // The place keeps its id, so that a fix that is still on its way finds it.
-      const updatedAt = services.clock.getNow()
-      return writer.put("encounters", [
-        encounterSchema.validateSync({ ...encounter, note, updatedAt }),
-      ])
-    }
-    await putEncounter(services, writer, { ...encounter, note }, placeDetails)
-    await removeUnusedPlaces(writer, [encounter.placeId])
+    const placeId = await putMeetingPlace(services, writer, encounter.placeId, {
+      label: placeLabel,
+    })
+    const updatedAt = services.clock.getNow()
+    await writer.put("encounters", [
+      encounterSchema.validateSync({ ...encounter, note, placeId, updatedAt }),
+    ])
   })
 }
 

@@ -7,8 +7,8 @@ test("the name limit counts code points", () => {
   expect(isValid({ name: "a".repeat(81) })).toBe(false)
 })
 
-test("a name of only zero-width characters is blank", () => {
-  expect(isValid({ name: "\u200b" })).toBe(false)
+test.each(["\u200b", "\u202a\u202c", "\0"])("the invisible name %j is blank", name => {
+  expect(isValid({ name })).toBe(false)
 })
 
 test("a note may have 2,000 characters and no more", () => {

@@ -71,6 +71,8 @@ describe("findNamesakes", () => {
     ["Nguyễn", "Nguyen"],
     ["Νίκος", "ΝΙΚΟΣ"],
     ["İpek", "ipek"],
+    ["\u202aDana\u202c", "Dana"],
+    ["Anne\u00adliese", "Anneliese"],
   ])("%j and %j are the same name", (savedName, newName) => {
     expect(findNamesakes(createEntries({ name: savedName }), newName)).toHaveLength(1)
   })

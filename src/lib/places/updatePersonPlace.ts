@@ -34,20 +34,30 @@ async function isShared(writer: RecordWriter, placeId: string) {
   return people.length + encounters.length > 1
 }
 
-/** Changes where one person was first met. A place that other meetings share is copied first. */
+/**
+ * Changes the place of one meeting and returns its id. The place keeps its id, so that a fix that
+ * is still on its way finds it, unless other meetings share it: then it is copied first.
+ */
+export async function putMeetingPlace(
+  { clock, host }: Services,
+  writer: RecordWriter,
+  placeId: string | null,
+  changes: PlaceChanges
+) {
+  const previous = await writer.get("places", placeId)
+  const canReuseId = previous && !(await isShared(writer, previous.id))
+  const id = canReuseId ? previous.id : host.createUuid()
+  const details = applyPin(applyLabel(previous ?? EMPTY_PLACE_DETAILS, changes.label), changes.pin)
+  const updatedAt = clock.getNow()
+  await writer.put("places", [placeSchema.validateSync({ ...details, id, updatedAt })])
+  return id
+}
+
+/** Changes where one person was first met. */
 export function updatePersonPlace(services: Services, personId: string, changes: PlaceChanges) {
   return writeRecords(services, async writer => {
-    const updatedAt = services.clock.getNow()
     const person = await requirePerson(writer, personId)
-    const previous = await writer.get("places", person.placeId)
-    const canReuseId = previous && !(await isShared(writer, previous.id))
-    const id = canReuseId ? previous.id : services.host.createUuid()
-    const details = applyPin(
-      applyLabel(previous ?? EMPTY_PLACE_DETAILS, changes.label),
-      changes.pin
-    )
-
-    await writer.put("places", [placeSchema.validateSync({ ...details, id, updatedAt })])
-    await writer.put("people", [{ ...person, placeId: id, updatedAt }])
+    const placeId = await putMeetingPlace(services, writer, person.placeId, changes)
+    await writer.put("people", [{ ...person, placeId, updatedAt: services.clock.getNow() }])
   })
 }

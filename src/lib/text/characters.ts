@@ -6,9 +6,9 @@ export function truncateCodePoints(text: string, maxLength: number) {
   return Array.from(text).slice(0, maxLength).join("")
 }
 
-/** True when `text` has only whitespace and zero-width characters. */
+/** True when `text` has only whitespace, control and format characters. */
 export function isBlank(text: string) {
-  return /^[\s\u200b-\u200f\u2060]*$/.test(text)
+  return /^[\s\p{Cc}\p{Cf}]*$/u.test(text)
 }
 
 /** The first letter or digit with its combining marks, or the first code point if there is none. */

@@ -65,7 +65,7 @@ function OverlayLayer({
       style={{ pointerEvents: isClosing ? "none" : "auto" }}
     >
       <OverlayContext
-        value={{ close: () => closeOverlay(id), isClosing, isActive: isTop && isFocused }}
+        value={{ id, close: () => closeOverlay(id), isClosing, isActive: isTop && isFocused }}
       >
         <SurfaceContext value="card">{element}</SurfaceContext>
       </OverlayContext>

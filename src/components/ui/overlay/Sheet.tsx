@@ -1,15 +1,17 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet"
 import { useEffect, useRef, type ReactNode } from "react"
 import { ScrollView, useWindowDimensions, View } from "react-native"
-import { useKeyboardState } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
+import { useKeyboardHeight } from "@/hooks/useKeyboardHeight"
 import { SPRING } from "@/lib/theme/motion"
 
 import { Text } from "../Text"
 import { Backdrop } from "./Backdrop"
+import { setHasUnsavedChanges } from "./overlayStore"
 import { confirmDiscard } from "./showDialog"
 import { useOverlay } from "./useOverlay"
+import { useScrollToFocusedInput } from "./useScrollToFocusedInput"
 
 const MAX_WIDTH = 520
 /** The drag handle, and a strip of backdrop that stays tappable above it. */
@@ -27,15 +29,20 @@ type SheetProps = {
 
 /** A bottom sheet as tall as its content. Show it with `openOverlay`. */
 export function Sheet({ title, isTitleHidden, footer, hasUnsavedChanges, children }: SheetProps) {
-  const { close, isClosing } = useOverlay()
+  const { id, close, isClosing } = useOverlay()
   const sheetRef = useRef<BottomSheet>(null)
   const window = useWindowDimensions()
   const insets = useSafeAreaInsets()
-  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0))
+  const keyboardHeight = useKeyboardHeight()
+  const { scrollViewRef, contentRef, handleScroll, handleLayout } = useScrollToFocusedInput(
+    keyboardHeight > 0
+  )
 
   useEffect(() => {
     if (isClosing) sheetRef.current?.close()
   }, [isClosing])
+
+  useEffect(() => setHasUnsavedChanges(id, !!hasUnsavedChanges), [id, hasUnsavedChanges])
 
   async function requestClose() {
     if (!hasUnsavedChanges || (await confirmDiscard())) close()
@@ -70,16 +77,21 @@ export function Sheet({ title, isTitleHidden, footer, hasUnsavedChanges, childre
             }}
           >
             <ScrollView
+              ref={scrollViewRef}
               className="shrink grow-0"
-              contentContainerClassName="gap-3 px-4 pb-3"
               keyboardShouldPersistTaps="always"
+              onScroll={handleScroll}
+              scrollEventThrottle={16}
+              onLayout={handleLayout}
             >
-              {!isTitleHidden && (
-                <Text role="heading" variant="heading" className="px-1">
-                  {title}
-                </Text>
-              )}
-              {children}
+              <View ref={contentRef} className="gap-3 px-4 pb-3">
+                {!isTitleHidden && (
+                  <Text role="heading" variant="heading" className="px-1">
+                    {title}
+                  </Text>
+                )}
+                {children}
+              </View>
             </ScrollView>
             {footer && <View className="gap-2 px-4 pb-3">{footer}</View>}
           </View>

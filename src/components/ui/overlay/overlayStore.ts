@@ -16,6 +16,7 @@ export type Overlay = OverlayOptions & {
   routeKey: string | undefined
   element: ReactNode
   isClosing: boolean
+  hasUnsavedChanges?: boolean
 }
 
 let lastOverlayId = 0
@@ -49,6 +50,19 @@ export function closeOverlay(id: number) {
     ),
   })
   target.onClose?.()
+}
+
+export function setHasUnsavedChanges(id: number, hasUnsavedChanges: boolean) {
+  useOverlayStore.setState(({ overlays }) => ({
+    overlays: overlays.map(overlay =>
+      overlay.id === id ? { ...overlay, hasUnsavedChanges } : overlay
+    ),
+  }))
+}
+
+export function hasUnsavedOverlay() {
+  const { overlays } = useOverlayStore.getState()
+  return overlays.some(overlay => overlay.hasUnsavedChanges && !overlay.isClosing)
 }
 
 export function closeAllOverlays() {

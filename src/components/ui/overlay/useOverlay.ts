@@ -1,6 +1,7 @@
 import { createContext, use } from "react"
 
 type OverlayHandle = {
+  id: number
   close: () => void
   isClosing: boolean
   /** True while it is the top overlay of the focused screen. */

@@ -30,10 +30,10 @@ export function ToastHost() {
 function ToastView({ message, isError, onUndo }: ToastContent) {
   const { t } = useTranslation()
   return (
-    <View className="w-full max-w-md px-6">
-      <View className="min-h-12 flex-row items-center gap-3 rounded-control bg-foreground pl-4 pr-1">
+    <View className="w-full max-w-md px-4">
+      <View className="min-h-12 flex-row items-center rounded-control bg-foreground pl-4 pr-1">
         <Icon icon={isError ? CircleAlert : Check} color="background" size={18} strokeWidth={2.4} />
-        <Text variant="label" className="flex-1 py-3 pr-3 text-background" numberOfLines={3}>
+        <Text variant="label" className="my-3 ml-3 mr-2 flex-1 text-background" numberOfLines={3}>
           {message}
         </Text>
         {onUndo && (

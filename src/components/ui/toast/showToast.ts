@@ -1,3 +1,4 @@
+import { Keyboard } from "react-native"
 import Toast from "react-native-toast-message"
 
 import { announceText } from "../announceText"
@@ -21,8 +22,8 @@ export function showToast(content: ToastContent) {
   Toast.show({
     type: "info",
     props: content,
-    // At the bottom it would cover a sheet's buttons.
-    position: isOverlayOpen ? "top" : "bottom",
+    // At the bottom it would cover a sheet's buttons, or be behind Android's keyboard.
+    position: isOverlayOpen || Keyboard.isVisible() ? "top" : "bottom",
     visibilityTime: content.onUndo || content.isError ? UNDO_DURATION_MS : CONFIRMATION_DURATION_MS,
   })
 }

@@ -1,6 +1,6 @@
 <resources>
   <string name="badge_hello">HALLO</string>
-  <string name="badge_my_name_is">ich heiße</string>
+  <string name="badge_my_name_is">mein Name ist</string>
   <string name="add_someone">Person hinzufügen</string>
   <string name="name">Name</string>
   <string name="name_prompt">Namen sagen oder schreiben</string>
