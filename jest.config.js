@@ -70,6 +70,8 @@ function createNativeProject(platform, preset, testPattern) {
 module.exports = {
   // The first render in a file also transforms React Native's lazily loaded modules.
   testTimeout: 60_000,
+  // A worker keeps each whole-app test file's modules in memory.
+  workerIdleMemoryLimit: "1.5GB",
   projects: [
     // Unit tests run in the iOS project because each project has its own transform cache.
     createNativeProject("ios", iosPreset, "**/*.test.{ts,tsx}"),

@@ -1,8 +1,10 @@
-import { test } from "node:test"
+import { after, test } from "node:test"
 
 import { expectNoSeriousAxeViolations } from "./support/expectNoSeriousAxeViolations"
-import { withApp } from "./support/openApp"
+import { closeBrowser, withApp } from "./support/openApp"
 import { loadScenes } from "./support/scenes"
+
+after(closeBrowser)
 
 for (const scene of loadScenes()) {
   test(`${scene.name} has no serious accessibility violations in either theme`, () =>

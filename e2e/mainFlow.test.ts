@@ -1,8 +1,10 @@
 import assert from "node:assert/strict"
-import { test } from "node:test"
+import { after, test } from "node:test"
 
 import { openTab, press, typeInto, waitForApp } from "./support/actions"
-import { withApp } from "./support/openApp"
+import { closeBrowser, withApp } from "./support/openApp"
+
+after(closeBrowser)
 
 test("a saved person survives a reload, is found by their hook, and is quizzed", () =>
   withApp({}, async page => {

@@ -1,9 +1,11 @@
 import assert from "node:assert/strict"
-import { test } from "node:test"
+import { after, test } from "node:test"
 import type { Page } from "playwright-core"
 
 import { loadSamples, openPerson, press, waitForApp } from "./support/actions"
-import { withApp } from "./support/openApp"
+import { closeBrowser, withApp } from "./support/openApp"
+
+after(closeBrowser)
 
 /** Decodes the stored image whose name ends in `extension`, and reads two of its pixels as RGBA. */
 function inspectImage(page: Page, extension: string) {

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict"
-import type { BrowserContext, Page } from "playwright-core"
+import type { Browser, BrowserContext, Page } from "playwright-core"
 
 import { launchChromium } from "./launchChromium"
 import { startPreviewServer } from "./startPreviewServer"
@@ -11,18 +11,12 @@ const NAVIGATION_TIMEOUT_MS = 180_000
 
 export type ColorScheme = "light" | "dark"
 
-export type AppOptions = {
+type AppOptions = {
   width?: number
   height?: number
   colorScheme?: ColorScheme
   locale?: string
   deviceScaleFactor?: number
-}
-
-export type AppSession = {
-  page: Page
-  /** Closes the browser, then throws if the page logged an error or requested a remote URL. */
-  close(): Promise<void>
 }
 
 function isRemoteUrl(url: URL): boolean {
@@ -46,51 +40,48 @@ async function recordViolations(context: BrowserContext): Promise<string[]> {
   return violations
 }
 
-/** Opens the preview as a fresh install. The caller must call `close`; `withApp` does that. */
-export async function openApp(options: AppOptions = {}): Promise<AppSession> {
-  const { width = 390, height = 844, colorScheme = "light", locale = "en-US" } = options
-  const server = await startPreviewServer()
-  const browser = await launchChromium()
-  const context = await browser.newContext({
-    baseURL: server.url,
-    colorScheme,
-    deviceScaleFactor: options.deviceScaleFactor,
-    locale,
+let sharedBrowser: Promise<Browser> | null = null
+
+/** The process does not exit until this is called. */
+export async function closeBrowser() {
+  await (await sharedBrowser)?.close()
+  sharedBrowser = null
+}
+
+async function createContext({ width = 390, height = 844, ...options }: AppOptions) {
+  sharedBrowser ??= launchChromium()
+  const context = await (
+    await sharedBrowser
+  ).newContext({
+    colorScheme: "light",
+    locale: "en-US",
     timezoneId: "UTC",
     viewport: { width, height },
+    ...options,
   })
   context.setDefaultTimeout(ACTION_TIMEOUT_MS)
   context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS)
   // tsx wraps named functions in `__name`, including those that `page.evaluate` serializes.
   await context.addInitScript("globalThis.__name = target => target")
-  const violations = await recordViolations(context)
-  const page = await context.newPage()
-
-  async function close() {
-    await browser.close()
-    server.close()
-    assert.ok(violations.length === 0, violations.join("\n"))
-  }
-
-  try {
-    await page.goto(server.url)
-    await page.locator("#root > *").first().waitFor({ state: "attached" })
-  } catch (error) {
-    await close()
-    throw error
-  }
-  return { page, close }
+  return context
 }
 
-/** Runs `action` on a fresh install and closes it afterwards. */
+/** Runs `action` on a fresh install. Throws if the page logged an error or requested a remote URL. */
 export async function withApp<Result>(
   options: AppOptions,
   action: (page: Page) => Promise<Result>
-): Promise<Result> {
-  const { page, close } = await openApp(options)
+) {
+  const context = await createContext(options)
+  const server = await startPreviewServer()
+  const violations = await recordViolations(context)
   try {
+    const page = await context.newPage()
+    await page.goto(server.url)
+    await page.locator("#root > *").first().waitFor({ state: "attached" })
     return await action(page)
   } finally {
-    await close()
+    await context.close()
+    server.close()
+    assert.ok(violations.length === 0, violations.join("\n"))
   }
 }

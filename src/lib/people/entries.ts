@@ -22,6 +22,8 @@ export type PersonEntry = {
 
 type EntryRecords = Pick<Records, "people" | "places" | "folders" | "encounters">
 
+const NO_ENCOUNTERS: Encounter[] = []
+
 const entryCache = new WeakMap<Person, PersonEntry>()
 
 const groupEncounters = memoizeOne(
@@ -33,20 +35,18 @@ function getPlace(records: EntryRecords, placeId: string | null) {
   return placeId === null ? null : (records.places.get(placeId) ?? null)
 }
 
+/** Plain loops, because this runs for everyone after each change. */
 function isEntryCurrent(entry: PersonEntry, encounters: Encounter[], records: EntryRecords) {
-  return (
-    entry.meetings.length === encounters.length + 1 &&
-    entry.meetings.every(
-      ({ place, encounter }) =>
-        place === getPlace(records, (encounter ?? entry.person).placeId) &&
-        (!encounter || encounters.includes(encounter))
-    ) &&
-    entry.folders.every(folder => folder === records.folders.get(folder.id))
-  )
+  if (entry.meetings.length !== encounters.length + 1) return false
+  for (const { place, encounter } of entry.meetings) {
+    if (place && place !== records.places.get(place.id)) return false
+    if (encounter && !encounters.includes(encounter)) return false
+  }
+  for (const folder of entry.folders) if (folder !== records.folders.get(folder.id)) return false
+  return true
 }
 
-function getEntry(person: Person, records: EntryRecords) {
-  const encounters = groupEncounters(records.encounters).get(person.id) ?? []
+function getEntry(person: Person, records: EntryRecords, encounters = NO_ENCOUNTERS) {
   const cachedEntry = entryCache.get(person)
   if (cachedEntry && isEntryCurrent(cachedEntry, encounters, records)) return cachedEntry
 
@@ -59,7 +59,7 @@ function getEntry(person: Person, records: EntryRecords) {
       encounter,
     })
   }
-  meetings.sort((first, second) => second.metAt - first.metAt)
+  if (meetings.length > 1) meetings.sort((first, second) => second.metAt - first.metAt)
   const folders = person.folderIds.flatMap(folderId => records.folders.get(folderId) ?? [])
   const entry = { person, place, meetings, folders }
   entryCache.set(person, entry)
@@ -74,9 +74,10 @@ const sortEntries = memoizeOne(
     encounters: Records["encounters"]
   ) => {
     const records = { people, places, folders, encounters }
-    return Array.from(people.values(), person => getEntry(person, records)).sort(
-      (first, second) => second.meetings[0].metAt - first.meetings[0].metAt
-    )
+    const encountersByPerson = groupEncounters(encounters)
+    return Array.from(people.values(), person =>
+      getEntry(person, records, encountersByPerson.get(person.id))
+    ).sort((first, second) => second.meetings[0].metAt - first.meetings[0].metAt)
   }
 )
 
@@ -87,5 +88,5 @@ export function selectEntries({ people, places, folders, encounters }: EntryReco
 
 export function selectEntry(records: EntryRecords, personId: string) {
   const person = records.people.get(personId)
-  return person && getEntry(person, records)
+  return person && getEntry(person, records, groupEncounters(records.encounters).get(personId))
 }
