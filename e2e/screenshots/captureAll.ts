@@ -8,7 +8,7 @@ import { parseArgs } from "node:util"
 
 import { LANGUAGES, type Language } from "@/lib/i18n"
 
-import type { ColorScheme } from "../support/openApp"
+import { closeBrowser, type ColorScheme } from "../support/openApp"
 import { loadScenes, type FeatureScene } from "../support/scenes"
 import { captureScene, type CaptureOptions, type Screenshot } from "./captureScene"
 import { writeContactSheet } from "./writeContactSheet"
@@ -76,4 +76,4 @@ async function captureAll() {
   }
 }
 
-void captureAll()
+void captureAll().finally(closeBrowser)

@@ -42,7 +42,7 @@ export function Button({
     "text-center",
     isRaised ? "text-on-fill" : HUE_CLASSES[hue].label
   )
-  const contentClasses = "grow flex-row items-center justify-center gap-2 px-3.5 py-1.5"
+  const contentClasses = "flex-row items-center justify-center gap-2 px-3.5 py-1.5"
 
   const content = (
     <>
@@ -72,6 +72,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       className={mergeClasses(
+        "justify-center",
         isCompact ? "min-h-11" : "min-h-[54px]",
         !isRaised && "rounded-control active:opacity-60",
         variant === "tinted" && HUE_CLASSES[hue].surface,

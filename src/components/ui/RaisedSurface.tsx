@@ -8,23 +8,26 @@ const EDGE_HEIGHT = 4
 
 type RaisedSurfaceProps = { hue: Hue; isPressed: boolean; className?: string; children: ReactNode }
 
-/** The face of a raised button above its hard edge. A press moves the face onto the edge. */
+/**
+ * The face of a raised button above its hard edge. A press moves the face onto the edge. Both fill
+ * the parent by absolute position: with `grow`, Yoga would stretch the button to its row's height.
+ */
 export function RaisedSurface({ hue, isPressed, className, children }: RaisedSurfaceProps) {
+  const layerClasses = "absolute inset-x-0 rounded-control"
+  const transform = [{ translateY: isPressed ? EDGE_HEIGHT : 0 }]
   return (
-    <View className="grow" style={{ paddingBottom: EDGE_HEIGHT }}>
+    <>
       <View
-        className={mergeClasses(
-          "absolute inset-x-0 bottom-0 rounded-control",
-          HUE_CLASSES[hue].shadow
-        )}
-        style={{ top: EDGE_HEIGHT }}
+        className={mergeClasses(layerClasses, HUE_CLASSES[hue].shadow)}
+        style={{ top: EDGE_HEIGHT, bottom: 0 }}
       />
       <View
-        className={mergeClasses("grow rounded-control", HUE_CLASSES[hue].fill, className)}
-        style={{ transform: [{ translateY: isPressed ? EDGE_HEIGHT : 0 }] }}
-      >
+        className={mergeClasses(layerClasses, HUE_CLASSES[hue].fill)}
+        style={{ top: 0, bottom: EDGE_HEIGHT, transform }}
+      />
+      <View className={className} style={{ marginBottom: EDGE_HEIGHT, transform }}>
         {children}
       </View>
-    </View>
+    </>
   )
 }
