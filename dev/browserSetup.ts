@@ -22,11 +22,13 @@ function registerFigtree() {
   }
 }
 
-/** A phone draws no outline around a focused text input. */
+function addStyle(css: string) {
+  document.head.append(Object.assign(document.createElement("style"), { textContent: css }))
+}
+
+/** A phone draws no outline or resize handle on a text input. */
 function removeTextInputOutline() {
-  const style = document.createElement("style")
-  style.textContent = "input:focus, textarea:focus { outline: none; } textarea { resize: none; }"
-  document.head.append(style)
+  addStyle("input:focus, textarea:focus { outline: none; } textarea { resize: none; }")
 }
 
 /** A browser scrolls even a clipped view to reveal a focused element, which displaces a sheet. */
@@ -41,6 +43,15 @@ function preventClippedViewScrolling() {
   )
 }
 
+/**
+ * A phone keeps a covered screen laid out. In a browser the navigator collapses it, and FlashList,
+ * finding that every row is 0 px tall, renders them all.
+ */
+function keepCoveredScreensLaidOut() {
+  addStyle('#root div[style*="display: none"] { display: flex !important; visibility: hidden; }')
+}
+
 registerFigtree()
+keepCoveredScreensLaidOut()
 removeTextInputOutline()
 preventClippedViewScrolling()

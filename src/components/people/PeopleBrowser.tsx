@@ -28,6 +28,8 @@ import { usePeopleSelection } from "./usePeopleSelection"
 
 const VIEWS = ["all", "folders", "places", "map"] as const
 
+const HIDDEN_STYLE = { opacity: 0, pointerEvents: "none" } as const
+
 const ALL_VIEW_HEADER = (
   <>
     <NearYouCard />
@@ -62,18 +64,7 @@ export function PeopleBrowser() {
     selection.start()
   }
 
-  function renderView() {
-    if (view === "all") {
-      return (
-        <AllPeopleView
-          entries={entries}
-          query={query}
-          matches={matches}
-          header={ALL_VIEW_HEADER}
-          selection={selection}
-        />
-      )
-    }
+  function renderGroupedView() {
     if (!isComplete) return <LoadingState />
     if (view === "folders") {
       return <FoldersView matches={matches} query={query} onShowAll={() => setChosenView("all")} />
@@ -112,7 +103,28 @@ export function PeopleBrowser() {
           />
         </View>
       )}
-      {hasPeople ? renderView() : <NoPeople />}
+      {hasPeople ? (
+        <View className="flex-1">
+          {/* It stays mounted, so that returning to it is instant and keeps the scroll position. */}
+          <View
+            aria-hidden={view !== "all"}
+            collapsable={false}
+            className="absolute inset-0"
+            style={view !== "all" && HIDDEN_STYLE}
+          >
+            <AllPeopleView
+              entries={entries}
+              query={view === "all" ? query : ""}
+              matches={matches}
+              header={ALL_VIEW_HEADER}
+              selection={selection}
+            />
+          </View>
+          {view !== "all" && renderGroupedView()}
+        </View>
+      ) : (
+        <NoPeople />
+      )}
       {isSelecting ? <SelectionActions selection={selection} /> : <CaptureTile />}
     </>
   )

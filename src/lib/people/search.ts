@@ -1,58 +1,54 @@
+import memoizeOne from "memoize-one"
+
+import type { Person } from "@/lib/records/types"
 import { normalizeText } from "@/lib/text/normalizeText"
 
 import type { PersonEntry } from "./entries"
 
-type SearchText = { name: string; allFields: string }
+const nameCache = new WeakMap<Person, string>()
+const searchTextCache = new WeakMap<PersonEntry, string>()
 
-const searchTextCache = new WeakMap<PersonEntry, SearchText>()
+export function getNormalizedName({ person }: PersonEntry) {
+  let name = nameCache.get(person)
+  if (name === undefined) nameCache.set(person, (name = normalizeText(person.name)))
+  return name
+}
 
-function createSearchText({ person, meetings, folders }: PersonEntry): SearchText {
-  const name = normalizeText(person.name)
-  const fields = [person.hook, person.note, person.company, person.role, person.meetingContext]
+function createSearchText({ person, meetings, folders }: PersonEntry) {
+  const { name, hook, note, company, role, meetingContext } = person
+  const fields = [name, hook, note, company, role, meetingContext]
   for (const { place, encounter } of meetings) {
     fields.push(place?.label ?? null, place?.locality ?? null, encounter?.note ?? null)
   }
   for (const folder of folders) fields.push(folder.name)
-  return { name, allFields: `${name} ${normalizeText(fields.join(" "))}` }
+  return normalizeText(fields.join(" "))
 }
 
 function getSearchText(entry: PersonEntry) {
-  let searchText = searchTextCache.get(entry)
-  if (!searchText) {
-    searchText = createSearchText(entry)
-    searchTextCache.set(entry, searchText)
-  }
-  return searchText
+  let text = searchTextCache.get(entry)
+  if (text === undefined) searchTextCache.set(entry, (text = createSearchText(entry)))
+  return text
 }
 
-export function getNormalizedName(entry: PersonEntry) {
-  return getSearchText(entry).name
-}
-
-/** Normalises the text of `entries` ahead of the first keystroke. */
-export function prepareSearch(entries: PersonEntry[]) {
-  entries.forEach(getSearchText)
-}
-
-function containsAll(text: string, words: string[]) {
-  for (const word of words) if (!text.includes(word)) return false
-  return true
-}
+/** Normalises the text of `entries`. Calling it early takes that work off the first keystroke. */
+export const prepareSearch = memoizeOne((entries: PersonEntry[]) =>
+  entries.map(entry => ({ entry, name: getNormalizedName(entry), text: getSearchText(entry) }))
+)
 
 /** Entries that contain every word of `query`: name matches first, otherwise in the given order. */
 export function searchEntries(entries: PersonEntry[], query: string) {
   const normalizedQuery = normalizeText(query)
   if (normalizedQuery === "") return entries
-  const words = normalizedQuery.split(" ")
-  const nameMatches: PersonEntry[] = []
-  const otherMatches: PersonEntry[] = []
-  for (const entry of entries) {
-    const { name, allFields } = getSearchText(entry)
-    if (!containsAll(allFields, words)) continue
-    if (containsAll(name, words)) nameMatches.push(entry)
-    else otherMatches.push(entry)
+
+  let matches = prepareSearch(entries)
+  let nameMatches = matches
+  for (const word of normalizedQuery.split(" ")) {
+    matches = matches.filter(({ text }) => text.includes(word))
+    nameMatches = nameMatches.filter(({ name }) => name.includes(word))
   }
-  return nameMatches.concat(otherMatches)
+  const orderedMatches =
+    nameMatches.length === 0 ? matches : [...new Set([...nameMatches, ...matches])]
+  return orderedMatches.map(({ entry }) => entry)
 }
 
 /** Entries whose name equals `name`, ignoring case, accents and spacing. */

@@ -37,7 +37,8 @@ export class RecordReader {
     return {
       places: indexRecords("places", await this.list("places")),
       folders: indexRecords("folders", await this.list("folders")),
-      people: indexRecords("people", await this.list("people")),
+      // Sorting an almost sorted list, as the screens do after each change, takes linear time.
+      people: indexRecords("people", await this.list("people", "ORDER BY metAt DESC, rowid")),
       reminderPlans: indexRecords("reminderPlans", await this.list("reminderPlans")),
       quizStats: indexRecords("quizStats", await this.list("quizStats")),
       followUps: indexRecords("followUps", await this.list("followUps")),
