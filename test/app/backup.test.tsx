@@ -14,7 +14,7 @@ import {
   restartApp,
   simulate,
 } from "@test/support/renderApp"
-import { listStored, seedPeople } from "@test/support/seed"
+import { listStored, listStoredNames, seedPeople } from "@test/support/seed"
 
 const FIVE_NAMES = ["Dana", "Teo", "Priya", "Sam", "Orla"]
 
@@ -42,10 +42,6 @@ async function chooseFile(services: TestServices, content: string) {
   services.documentTransfer.setPickedFile(content)
   await pressSettingsRow("Restore")
   await press("Choose a file")
-}
-
-async function listNames(services: TestServices) {
-  return (await listStored(services, "people")).map(person => person.name)
 }
 
 /** Makes image reads wait until the returned function is called. */
@@ -137,9 +133,9 @@ describe("restoring", () => {
     await press("Replace", "radio")
     expect(screen.getByText("1 person will be removed")).toBeOnTheScreen()
     await press("Replace")
-    expect(await listNames(services)).toEqual(["Dana"])
+    expect(await listStoredNames(services)).toEqual(["Dana"])
     await press("Replace")
-    expect(await listNames(services)).not.toContain("Dana")
+    expect(await listStoredNames(services)).not.toContain("Dana")
   })
 
   test("leaves no image behind when the user goes back", async () => {

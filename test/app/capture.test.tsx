@@ -11,16 +11,18 @@ import {
   simulate,
   typeInto,
 } from "@test/support/renderApp"
-import { listStored, seedPeople, seedPerson, seedPurchase } from "@test/support/seed"
+import {
+  listStored,
+  listStoredNames,
+  seedPeople,
+  seedPerson,
+  seedPurchase,
+} from "@test/support/seed"
 
 async function renderWithSam() {
   const services = await createTestServices()
   await seedPerson(services, { name: "Sam", hook: "Chess night" })
   return renderApp(services)
-}
-
-async function listNames(services) {
-  return (await listStored(services, "people")).map(person => person.name)
 }
 
 describe("saving", () => {
@@ -37,7 +39,7 @@ describe("saving", () => {
     await capturePerson("   ")
 
     expect(screen.getByText("Name is required")).toBeOnTheScreen()
-    expect(await listNames(services)).toEqual([])
+    expect(await listStoredNames(services)).toEqual([])
   })
 
   test("the name field takes focus on open", async () => {
@@ -54,7 +56,7 @@ describe("saving", () => {
     await fireEvent(screen.getByLabelText("Name"), "submitEditing")
     await advanceTime()
 
-    expect(await listNames(services)).toEqual(["Mary Ann"])
+    expect(await listStoredNames(services)).toEqual(["Mary Ann"])
   })
 
   test("a double tap on Save creates one person", async () => {
@@ -64,7 +66,7 @@ describe("saving", () => {
     const saveButton = screen.getByRole("button", { name: "Save" })
     await simulate(() => [saveButton.props.onClick({}), saveButton.props.onClick({})])
 
-    expect(await listNames(services)).toEqual(["Dana"])
+    expect(await listStoredNames(services)).toEqual(["Dana"])
   })
 
   test("the optional fields are saved", async () => {
@@ -126,7 +128,7 @@ describe("namesakes", () => {
     expect(screen.getByText("You already know 1 person named Sam. Save anyway?")).toBeOnTheScreen()
     await press("Save anyway")
 
-    expect(await listNames(services)).toEqual(["Sam", "sam"])
+    expect(await listStoredNames(services)).toEqual(["Sam", "sam"])
   })
 
   test("the warning counts the matches and lists their hooks", async () => {

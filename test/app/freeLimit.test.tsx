@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native"
 import { BACKUP_V1_TEXT, restoreContent } from "@test/fixtures/backups"
 import { createTestServices } from "@test/support/createTestServices"
 import { capturePerson, openPerson, press, renderApp, typeInto } from "@test/support/renderApp"
-import { listStored, seedPeople } from "@test/support/seed"
+import { listStoredNames, seedPeople } from "@test/support/seed"
 
 async function renderWithPeople(...names: string[]) {
   const services = await createTestServices()
@@ -21,16 +21,12 @@ async function deletePerson(name: string) {
   await press("Delete")
 }
 
-async function listNames(services) {
-  return (await listStored(services, "people")).map(person => person.name)
-}
-
 test("deleting a person frees a slot", async () => {
   const services = await renderWithPeople("Dana", "Teo", "Priya")
   await deletePerson("Dana")
   await capturePerson("Orla")
 
-  expect(await listNames(services)).toEqual(["Teo", "Priya", "Orla"])
+  expect(await listStoredNames(services)).toEqual(["Teo", "Priya", "Orla"])
 })
 
 test("Undo brings a person back above the limit", async () => {
@@ -38,7 +34,7 @@ test("Undo brings a person back above the limit", async () => {
   await deletePerson("Dana")
   await press("Undo")
 
-  expect(await listNames(services)).toHaveLength(4)
+  expect(await listStoredNames(services)).toHaveLength(4)
 })
 
 test("a person can be edited above the limit", async () => {
@@ -48,7 +44,7 @@ test("a person can be edited above the limit", async () => {
   await typeInto("Name", "Dana Whitfield")
   await press("Save")
 
-  expect(await listNames(services)).toContain("Dana Whitfield")
+  expect(await listStoredNames(services)).toContain("Dana Whitfield")
 })
 
 test("after a restore above the limit, a new person opens Upgrade", async () => {
@@ -58,5 +54,5 @@ test("after a restore above the limit, a new person opens Upgrade", async () => 
   await capturePerson("Quentin")
 
   expect(screen.getByRole("button", { name: /^Buy/ })).toBeOnTheScreen()
-  expect(await listNames(services)).toHaveLength(5)
+  expect(await listStoredNames(services)).toHaveLength(5)
 })

@@ -27,3 +27,7 @@ export function seedPurchase(services: Services) {
 export function listStored<Table extends TableName>(services: Services, table: Table) {
   return readRecords(services, reader => reader.list(table))
 }
+
+export async function listStoredNames(services: Services) {
+  return (await listStored(services, "people")).map(person => person.name)
+}

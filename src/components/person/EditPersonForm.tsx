@@ -5,13 +5,12 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import type { InferType } from "yup"
 
-import { Button } from "@/components/ui/Button"
 import { DateTimeField } from "@/components/ui/DateTimeField"
+import { FormHeader } from "@/components/ui/FormHeader"
 import { FormTextField } from "@/components/ui/FormTextField"
 import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView"
-import { StackHeader } from "@/components/ui/StackHeader"
 import { reportFailure } from "@/components/ui/toast/showToast"
 import { useUnsavedChangesGuard } from "@/components/ui/useUnsavedChangesGuard"
 import { useNow } from "@/hooks/useNow"
@@ -56,16 +55,11 @@ export function EditPersonForm({
 
   return (
     <FormProvider {...form}>
-      <StackHeader title={t("common.edit")}>
-        <Button
-          variant="raised"
-          isCompact
-          className="min-w-20"
-          label={t("common.save")}
-          disabled={isSubmitting}
-          onPress={form.handleSubmit(save)}
-        />
-      </StackHeader>
+      <FormHeader
+        title={t("common.edit")}
+        isSubmitting={isSubmitting}
+        onSave={form.handleSubmit(save)}
+      />
       <ScreenScrollView>
         <FormTextField
           name="name"

@@ -6,9 +6,8 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { mixed, object, type InferType } from "yup"
 
-import { Button } from "@/components/ui/Button"
+import { FormHeader } from "@/components/ui/FormHeader"
 import { FormTextField } from "@/components/ui/FormTextField"
-import { StackHeader } from "@/components/ui/StackHeader"
 import { Text } from "@/components/ui/Text"
 import { reportFailure } from "@/components/ui/toast/showToast"
 import { useUnsavedChangesGuard } from "@/components/ui/useUnsavedChangesGuard"
@@ -51,16 +50,11 @@ export function EditPlaceForm({ entry: { person, place } }: { entry: PersonEntry
 
   return (
     <FormProvider {...form}>
-      <StackHeader title={t("places.edit.title")}>
-        <Button
-          variant="raised"
-          isCompact
-          className="min-w-20"
-          label={t("common.save")}
-          disabled={isSubmitting}
-          onPress={form.handleSubmit(save)}
-        />
-      </StackHeader>
+      <FormHeader
+        title={t("places.edit.title")}
+        isSubmitting={isSubmitting}
+        onSave={form.handleSubmit(save)}
+      />
       <View className="gap-1.5 px-4 pb-3">
         <FormTextField
           name="label"

@@ -10,7 +10,7 @@ import {
   stageContent,
 } from "@test/fixtures/backups"
 import { createTestServices, type TestServices } from "@test/support/createTestServices"
-import { listStored, seedPerson } from "@test/support/seed"
+import { listStored, listStoredNames, seedPerson } from "@test/support/seed"
 
 import { restoreBackup, type RestoreMode } from "./restoreBackup"
 import { applyStagedSettings } from "./stagedSettings"
@@ -39,10 +39,6 @@ async function relaunch(services: TestServices) {
 
 async function readDevice(services: TestServices) {
   return { notebook: await readNotebook(services), settings: await loadSettings(services) }
-}
-
-async function listNames(services: TestServices) {
-  return (await listStored(services, "people")).map(person => person.name)
 }
 
 /** Lists the statements that a restore runs, up to its commit. */
@@ -97,7 +93,7 @@ describe.each(["merge", "replace"] as const)("%s", mode => {
     await deletePeople(services, ["dana"])
     await restoreContent(services, BACKUP_V1_TEXT, mode)
     await undoDeletion(services)
-    expect(await listNames(services)).not.toContain("Dana")
+    expect(await listStoredNames(services)).not.toContain("Dana")
   })
 })
 
@@ -113,14 +109,14 @@ test("nothing is committed once a staged image has disappeared", async () => {
   const backup = await stageContent(services, BACKUP_V1_TEXT)
   await services.imageStore.remove(backup.stagedFileNames[0])
   await expect(restoreBackup(services, backup, "replace")).rejects.toThrow("no longer exists")
-  expect(await listNames(services)).toEqual(["Dana"])
+  expect(await listStoredNames(services)).toEqual(["Dana"])
 })
 
 describe("Replace", () => {
   test("removes the old people and their images", async () => {
     const services = await createUsedServices()
     await restoreContent(services, BACKUP_V1_TEXT)
-    expect(await listNames(services)).not.toContain("Dana")
+    expect(await listStoredNames(services)).not.toContain("Dana")
     expect(await services.imageStore.list()).not.toContain("dana.jpg")
   })
 
@@ -174,24 +170,24 @@ describe("Merge", () => {
   test("of the same backup three times gives 5 people and 3 images", async () => {
     await restoreContent(services, BACKUP_V1_TEXT, "merge")
     await restoreContent(services, BACKUP_V1_TEXT, "merge")
-    expect(await listNames(services)).toHaveLength(5)
+    expect(await listStoredNames(services)).toHaveLength(5)
     expect(await services.imageStore.list()).toHaveLength(3)
   })
 
   test("takes a record that is newer in the backup", async () => {
     await mergeEdited(({ people }) => Object.assign(people[4], { name: "Sami", updatedAt: LATER }))
-    expect(await listNames(services)).toContain("Sami")
+    expect(await listStoredNames(services)).toContain("Sami")
   })
 
   test("keeps a record that is newer on the device", async () => {
     await mergeEdited(({ people }) => Object.assign(people[4], { name: "Sami", updatedAt: LATER }))
     await restoreContent(services, BACKUP_V1_TEXT, "merge")
-    expect(await listNames(services)).toContain("Sami")
+    expect(await listStoredNames(services)).toContain("Sami")
   })
 
   test("never matches people by name", async () => {
     await mergeEdited(({ people }) => (people[4].id = "another-sam"))
-    expect((await listNames(services)).filter(name => name === "Sam")).toHaveLength(2)
+    expect((await listStoredNames(services)).filter(name => name === "Sam")).toHaveLength(2)
   })
 
   test("unifies folders with the same name", async () => {

@@ -6,7 +6,13 @@ import { registerBackgroundHandlers } from "@/lib/reminders/registerBackgroundHa
 import { updateSettings } from "@/lib/settings/store"
 import { resetAllStores } from "@test/setup/resetAllStores"
 import { createTestServices, type TestServices } from "@test/support/createTestServices"
-import { listStored, seedPeople, seedPerson, seedPurchase } from "@test/support/seed"
+import {
+  listStored,
+  listStoredNames,
+  seedPeople,
+  seedPerson,
+  seedPurchase,
+} from "@test/support/seed"
 import { getPublishedSnapshot, receiveFromWatch } from "@test/support/watch"
 
 import secondRevision from "../../../modules/watch-channel/fixtures/capture-with-location.json"
@@ -26,10 +32,6 @@ beforeEach(async () => {
 
 function createMessage(changes: object) {
   return { ...firstRevision, person: { ...firstRevision.person, ...changes } }
-}
-
-async function listNames() {
-  return (await listStored(services, "people")).map(person => person.name)
 }
 
 function receiveInBackgroundLaunch(message: object) {
@@ -58,7 +60,7 @@ describe("a new capture", () => {
     await seedPeople(services, [{ name }, { name: "Teo" }, { name: "Dana" }])
     await receiveFromWatch(services, firstRevision)
 
-    expect(await listNames()).toEqual([name, "Teo", "Dana", name])
+    expect(await listStoredNames(services)).toEqual([name, "Teo", "Dana", name])
   })
 
   test("gets the stored default reminders in a background launch", async () => {
@@ -82,7 +84,7 @@ describe("a new capture", () => {
     await seedPerson(services, { id, name: "Restored", updatedAt: updatedAt + 1 })
     await receiveFromWatch(services, firstRevision)
 
-    expect(await listNames()).toEqual(["Restored"])
+    expect(await listStoredNames(services)).toEqual(["Restored"])
   })
 })
 
@@ -103,7 +105,7 @@ describe("revisions", () => {
     await renameOnPhone(updatedAt + 1000)
     await receiveFromWatch(services, secondRevision)
 
-    expect(await listNames()).toEqual(["Inés R."])
+    expect(await listStoredNames(services)).toEqual(["Inés R."])
     expect(await listStored(services, "places")).toMatchObject([location])
   })
 
@@ -112,7 +114,7 @@ describe("revisions", () => {
     await renameOnPhone(updatedAt - 3000)
     await receiveFromWatch(services, secondRevision)
 
-    expect(await listNames()).toEqual([name])
+    expect(await listStoredNames(services)).toEqual([name])
   })
 
   test("a retry keeps an edit although the watch's clock is ahead", async () => {
@@ -120,7 +122,7 @@ describe("revisions", () => {
     await renameOnPhone(metAt - 60_000)
     await receiveFromWatch(services, firstRevision)
 
-    expect(await listNames()).toEqual(["Inés R."])
+    expect(await listStoredNames(services)).toEqual(["Inés R."])
   })
 
   test.each([
@@ -131,7 +133,7 @@ describe("revisions", () => {
     await deleteRecords()
     await receiveFromWatch(services, firstRevision, secondRevision)
 
-    expect(await listNames()).toEqual([])
+    expect(await listStoredNames(services)).toEqual([])
     expect(getPublishedSnapshot(services)?.acks).toEqual([{ id, updatedAt }])
   })
 })
@@ -139,14 +141,14 @@ describe("revisions", () => {
 describe("acknowledgement", () => {
   test("waits for a successful commit", async () => {
     jest.spyOn(console, "warn").mockImplementationOnce(() => {})
-    await listNames()
+    await listStoredNames(services)
     services.database.shouldFail = sql => sql === "COMMIT"
     await receiveFromWatch(services, firstRevision)
     expect(getPublishedSnapshot(services)).toBeNull()
 
     services.database.shouldFail = () => false
     await processNativeEvents(services)
-    expect(await listNames()).toEqual([name])
+    expect(await listStoredNames(services)).toEqual([name])
     expect(getPublishedSnapshot(services)?.acks).toEqual([{ id, updatedAt: metAt }])
   })
 
