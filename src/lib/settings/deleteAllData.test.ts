@@ -60,6 +60,13 @@ test("forgets the last backup", async () => {
   expect(useBackupHistoryStore.getState().history?.lastBackupAt).toBeNull()
 })
 
+test("deletes the temporary copy of a backup", async () => {
+  await services.documentTransfer.createJsonFile("backup.json")
+  await deleteAllData(services)
+
+  expect(services.documentTransfer.temporaryFiles.size).toBe(0)
+})
+
 test("deletes invalid watch messages", async () => {
   const message = { payload: "Teo", reason: "Not JSON", receivedAt: 0 }
   await writeRecords(services, writer => storeInvalidMessage(writer, message))
