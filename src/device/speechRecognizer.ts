@@ -126,17 +126,17 @@ async function startRecording(onLevel: (levelDb: number) => void): Promise<Recor
 }
 
 /** A recording outlives its dictation only when the process dies. */
-function removeLeftoverRecordings() {
+function removeOrphanedRecordings() {
   try {
     const directory = getRecordingDirectory()
     if (directory.exists) directory.delete()
   } catch (error) {
-    console.warn("Failed to remove leftover recordings", error)
+    console.warn("Failed to remove orphaned recordings", error)
   }
 }
 
 export function createSpeechRecognizer(): SpeechRecognizer {
-  removeLeftoverRecordings()
+  removeOrphanedRecordings()
   return {
     isAvailable: async () => (await findOnDeviceLocale()) !== undefined,
     // The speech recognition permission of iOS is never requested: only Apple's servers need it.

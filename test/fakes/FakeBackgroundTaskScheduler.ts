@@ -7,7 +7,7 @@ export class FakeBackgroundTaskScheduler implements BackgroundTaskScheduler {
     this.task = task
   }
 
-  /** What the system does from time to time. */
+  /** Runs the registered task, as the system does periodically. */
   async runTask() {
     if (!this.task) throw new Error("No background task is registered")
     await this.task()

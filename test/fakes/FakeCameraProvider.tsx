@@ -8,7 +8,7 @@ import { FakePermission } from "./FakePermission"
 export class FakeCameraProvider implements CameraProvider {
   readonly permission = new FakePermission()
   failure: "none" | "start" | "shutter" = "none"
-  /** Returns what the lens sees, as a base64 data URI. */
+  /** Returns the camera image, as a base64 data URI. */
   getFrame = (facing: CameraFacing) => `data:image/jpeg;base64,${btoa(`${facing} camera photo`)}`
 
   async getPermission() {

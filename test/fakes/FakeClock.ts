@@ -27,7 +27,7 @@ export class FakeClock implements Clock {
     }
   }
 
-  /** Time passes. Timers do not fire. */
+  /** Advances the wall and monotonic clocks. Timers do not fire. */
   advance(durationMs: number) {
     this.monotonicOffsetMs += durationMs
     this.setNow(this.getNow() + durationMs)

@@ -10,7 +10,8 @@ export class FakePdfRenderer implements PdfRenderer {
   onShare: (request: PdfRequest) => void = () => {}
 
   async render(request: PdfRequest) {
-    if (this.isFailing) throw new Error(`Cannot render ${request.fileName}: the web view died`)
+    if (this.isFailing)
+      throw new Error(`Cannot render ${request.fileName}: the web view was terminated`)
     const file: OutgoingFile = {
       share: async () => {
         this.sharedRequests.push(request)

@@ -6,13 +6,13 @@ import { FakePermission } from "./FakePermission"
 
 const BUFFER_DURATION_MS = 100
 const SPEECH_LEVELS_DB = [-30, -18, -14, -22, -16, -27, -20, -13, -24]
-const ROOM_LEVEL_DB = -58
+const NOISE_FLOOR_DB = -58
 
 export class FakeSpeechRecognizer implements SpeechRecognizer {
   readonly permission = new FakePermission()
   isOnDevice = true
   transcript = "This is Dana."
-  /** How long the user talks before the room is quiet. */
+  /** The duration of speech, after which the level drops to `NOISE_FLOOR_DB`. */
   speechDurationMs = 1000
   transcriptionDelayMs = 0
   failure: "none" | "recording" | "transcription" = "none"
@@ -52,7 +52,7 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
   }
 
   private getLevel(bufferIndex: number) {
-    if (bufferIndex * BUFFER_DURATION_MS >= this.speechDurationMs) return ROOM_LEVEL_DB
-    return SPEECH_LEVELS_DB[bufferIndex % SPEECH_LEVELS_DB.length] ?? ROOM_LEVEL_DB
+    if (bufferIndex * BUFFER_DURATION_MS >= this.speechDurationMs) return NOISE_FLOOR_DB
+    return SPEECH_LEVELS_DB[bufferIndex % SPEECH_LEVELS_DB.length] ?? NOISE_FLOOR_DB
   }
 }

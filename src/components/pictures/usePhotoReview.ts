@@ -40,7 +40,7 @@ export function usePhotoReview(target: PictureTarget, onAssigned: () => void) {
     setIsBusy(false)
   }
 
-  async function review(newFileName: string | null) {
+  async function reviewPhoto(newFileName: string | null) {
     if (isMounted.current) setFileName(newFileName)
     else await removeUnusedImages(services, [newFileName])
   }
@@ -48,13 +48,13 @@ export function usePhotoReview(target: PictureTarget, onAssigned: () => void) {
   function takePhoto(camera: CameraHandle) {
     return runTask(async () => {
       services.haptics.play("tap")
-      await review(await storePhoto(services, await camera.takePhoto()))
+      await reviewPhoto(await storePhoto(services, await camera.takePhoto()))
     }, t("camera.captureFailed"))
   }
 
   function pickPhoto() {
     return runTask(
-      async () => review(await pickLibraryPhoto(services, target.ownerId)),
+      async () => reviewPhoto(await pickLibraryPhoto(services, target.ownerId)),
       t("pictures.photoFailed")
     )
   }

@@ -31,7 +31,7 @@ function getTitleKey(gotCount: number, total: number) {
   return gotCount === 0 ? "quiz.summary.noneRecalled" : "quiz.summary.someRecalled"
 }
 
-/** Names only the people of the finished batch, so that it gives away no later card. */
+/** Names only the people of the finished batch, so that it reveals no later card. */
 export function BatchSummary({
   session,
   showsProgress,

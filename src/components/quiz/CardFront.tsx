@@ -109,7 +109,7 @@ export function CardFront({ entry, onPress }: { entry: PersonEntry; onPress: () 
   )
 }
 
-/** Takes the place of a picture. */
+/** Replaces a picture. */
 function BlankBadge({ hue, text }: { hue: Hue; text: string }) {
   return (
     <View

@@ -74,7 +74,7 @@ export function ScopeSheet({ selectedScope, hiddenName, onSelect }: ScopeSheetPr
 
   function renderGroup(title: string, choices: ScopeChoice[]) {
     if (choices.length === 0) return null
-    const mask = (text: string) => (hiddenName ? maskText(text, hiddenName) : text)
+    const maskHiddenName = (text: string) => (hiddenName ? maskText(text, hiddenName) : text)
     return (
       <View>
         <SectionHeading title={title} className="pb-0" />
@@ -82,7 +82,12 @@ export function ScopeSheet({ selectedScope, hiddenName, onSelect }: ScopeSheetPr
           <ListSection>
             {choices.map(({ scope, label, description, personCount }) =>
               renderRow(
-                { scope, label: mask(label), description: mask(description ?? ""), personCount },
+                {
+                  scope,
+                  label: maskHiddenName(label),
+                  description: maskHiddenName(description ?? ""),
+                  personCount,
+                },
                 scope.type === "folder" ? Folder : MapPin,
                 scope.type === "folder" ? getHue(scope.folderId) : "teal"
               )

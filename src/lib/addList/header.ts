@@ -1,7 +1,7 @@
 import { normalizeText } from "@/lib/text/normalizeText"
 
 /** `nameIndexes` are the columns that make up a name, in the order in which it is spoken. */
-export type Header = { lineIndex: number; hasColumns: boolean; nameIndexes: number[] }
+type Header = { lineIndex: number; hasColumns: boolean; nameIndexes: number[] }
 
 /** A sheet's title and date can precede its header. */
 const MAX_HEADER_LINE_INDEX = 4

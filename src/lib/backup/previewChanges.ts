@@ -2,7 +2,7 @@ import type { Person, Records } from "@/lib/records/types"
 
 import type { RestoreMode } from "./restoreBackup"
 
-export type PeopleChanges = Record<"added" | "updated" | "unchanged" | "removed", Person[]>
+type PeopleChanges = Record<"added" | "updated" | "unchanged" | "removed", Person[]>
 
 /** What a restore in `mode` would do to each person. */
 export function previewChanges(

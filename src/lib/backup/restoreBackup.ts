@@ -32,7 +32,7 @@ function commitBackup(services: Services, backup: StagedBackup, mode: RestoreMod
 
 /**
  * Commits `backup` in one transaction, whatever the free limit, and only then deletes the images
- * that it replaced. A rejection means that nothing changed. Either way `backup` is used up.
+ * that it replaced. A rejection means that nothing changed. Either way `backup` is consumed.
  */
 export async function restoreBackup(services: Services, backup: StagedBackup, mode: RestoreMode) {
   try {

@@ -15,55 +15,58 @@ import {
 import { createTestServices } from "@test/support/createTestServices"
 import { seedRecords } from "@test/support/seed"
 
-const optional = <Value>(arbitrary: fc.Arbitrary<Value>) => fc.option(arbitrary, { freq: 3 })
+const makeOptional = <Value>(arbitrary: fc.Arbitrary<Value>) => fc.option(arbitrary, { freq: 3 })
 const time = fc.integer({ min: -8.64e15, max: 8.64e15 })
 const count = fc.nat()
 // SQLite has no negative zero, and sql.js ends a string at NUL.
-const coordinate = (max: number) => fc.double({ min: -max, max, noNaN: true }).map(n => n + 0)
+const createCoordinateArbitrary = (max: number) =>
+  fc.double({ min: -max, max, noNaN: true }).map(n => n + 0)
 const character = fc.oneof(
   fc.string({ unit: "binary", minLength: 1, maxLength: 1 }).filter(text => text !== "\0"),
   fc.constantFrom('"', "\\", "\n", "\ufeff", "\u2028", "é", "森", "🐕", "a", " ")
 )
-const text = (maxLength: number) =>
+const createTextArbitrary = (maxLength: number) =>
   fc
     .string({ unit: character, maxLength })
     .map(value => value.trim())
     .filter(value => !isBlank(value))
-const image = optional(fc.uint8Array({ minLength: 1, maxLength: 300 }))
+const image = makeOptional(fc.uint8Array({ minLength: 1, maxLength: 300 }))
 
 const place = fc.record({
-  lat: optional(coordinate(90)),
-  lng: optional(coordinate(180)),
-  accuracyM: optional(coordinate(5000)),
-  label: optional(text(120)),
-  locality: optional(text(60)),
-  country: optional(text(60)),
+  lat: makeOptional(createCoordinateArbitrary(90)),
+  lng: makeOptional(createCoordinateArbitrary(180)),
+  accuracyM: makeOptional(createCoordinateArbitrary(5000)),
+  label: makeOptional(createTextArbitrary(120)),
+  locality: makeOptional(createTextArbitrary(60)),
+  country: makeOptional(createTextArbitrary(60)),
   source: fc.constantFrom("geocoded", "manual", "none"),
   updatedAt: time,
 })
 
 const personWithDependents = fc.record({
   person: fc.record({
-    name: text(80),
-    pronunciation: optional(text(200)),
-    hook: optional(text(200)),
+    name: createTextArbitrary(80),
+    pronunciation: makeOptional(createTextArbitrary(200)),
+    hook: makeOptional(createTextArbitrary(200)),
     hookSource: fc.constantFrom("manual", "ai"),
-    note: optional(text(2000)),
-    company: optional(text(200)),
-    role: optional(text(200)),
-    meetingContext: optional(text(200)),
+    note: makeOptional(createTextArbitrary(2000)),
+    company: makeOptional(createTextArbitrary(200)),
+    role: makeOptional(createTextArbitrary(200)),
+    meetingContext: makeOptional(createTextArbitrary(200)),
     metAt: time,
     createdOn: fc.constantFrom("phone", "tablet", "watch"),
     contactSaved: fc.boolean(),
     createdAt: time,
     updatedAt: time,
   }),
-  birthday: optional(fc.tuple(fc.integer({ min: 1, max: 12 }), fc.integer({ min: 1, max: 29 }))),
+  birthday: makeOptional(
+    fc.tuple(fc.integer({ min: 1, max: 12 }), fc.integer({ min: 1, max: 29 }))
+  ),
   photo: image,
   sketch: image,
-  place: optional(place),
+  place: makeOptional(place),
   folderCount: fc.nat(3),
-  plan: optional(
+  plan: makeOptional(
     fc.record({
       offsetsMin: fc.array(fc.integer({ min: 1, max: 500_000 }), { maxLength: 5 }),
       mode: fc.constantFrom("show", "quiz"),
@@ -71,32 +74,36 @@ const personWithDependents = fc.record({
       updatedAt: time,
     })
   ),
-  stat: optional(
+  stat: makeOptional(
     fc.record({
       gotCount: count,
       missedCount: count,
       streak: count,
-      lastResult: optional(fc.constantFrom("got", "missed")),
-      nextDueAt: optional(time),
+      lastResult: makeOptional(fc.constantFrom("got", "missed")),
+      nextDueAt: makeOptional(time),
       state: fc.constantFrom("new", "learning", "known"),
       updatedAt: time,
     })
   ),
-  followUp: optional(
+  followUp: makeOptional(
     fc.record({
-      label: text(60),
+      label: createTextArbitrary(60),
       dueAt: time,
       hasTime: fc.boolean(),
       state: fc.constantFrom("pending", "done", "snoozed"),
       updatedAt: time,
     })
   ),
-  encounter: optional(fc.record({ metAt: time, note: optional(text(2000)), updatedAt: time })),
+  encounter: makeOptional(
+    fc.record({ metAt: time, note: makeOptional(createTextArbitrary(2000)), updatedAt: time })
+  ),
 })
 
 const notebook = fc
   .tuple(
-    fc.array(fc.record({ name: text(40), createdAt: time, updatedAt: time }), { maxLength: 3 }),
+    fc.array(fc.record({ name: createTextArbitrary(40), createdAt: time, updatedAt: time }), {
+      maxLength: 3,
+    }),
     fc.array(personWithDependents, { maxLength: 6 })
   )
   .map(([folderFields, members]) => {

@@ -7,15 +7,18 @@ import type { TaskOptions } from "./task"
 /** Also resolves when `signal` aborts. */
 function waitUntilVisible({ appState }: Services, signal: AbortSignal) {
   return new Promise<void>(resolve => {
-    const unsubscribers = [appState.subscribe(check), useLockStore.subscribe(check)]
-    signal.addEventListener("abort", check)
-    check()
+    const unsubscribers = [
+      appState.subscribe(checkVisibility),
+      useLockStore.subscribe(checkVisibility),
+    ]
+    signal.addEventListener("abort", checkVisibility)
+    checkVisibility()
 
-    function check() {
+    function checkVisibility() {
       const isVisible = appState.getStatus() === "active" && !useLockStore.getState().isLocked
       if (!isVisible && !signal.aborted) return
       for (const unsubscribe of unsubscribers) unsubscribe()
-      signal.removeEventListener("abort", check)
+      signal.removeEventListener("abort", checkVisibility)
       resolve()
     }
   })

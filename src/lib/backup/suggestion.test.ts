@@ -10,9 +10,9 @@ import { getBackupSuggestion } from "./suggestion"
 const NOW = Date.UTC(2027, 0, 13)
 
 /** Ages are in days. */
-type Situation = { count: number; addedAge: number; backupAge?: number; dismissalAge?: number }
+type TestCase = { count: number; addedAge: number; backupAge?: number; dismissalAge?: number }
 
-function getReason({ count, addedAge, backupAge, dismissalAge }: Situation) {
+function getReason({ count, addedAge, backupAge, dismissalAge }: TestCase) {
   const toTime = (age?: number) => (age === undefined ? null : NOW - age * DAY_MS)
   const people = range(count).map(index =>
     buildPerson({ id: `${index}`, name: "Sam", metAt: NOW - addedAge * DAY_MS })
@@ -22,7 +22,7 @@ function getReason({ count, addedAge, backupAge, dismissalAge }: Situation) {
   return getBackupSuggestion(records, history, NOW)?.reason ?? null
 }
 
-test.each<[Situation, string | null]>([
+test.each<[TestCase, string | null]>([
   [{ count: 9, addedAge: 1 }, null],
   [{ count: 10, addedAge: 1 }, "newPeople"],
   [{ count: 10, addedAge: 2, backupAge: 1 }, null],

@@ -7,7 +7,7 @@ import type { BackupHistory } from "./backupHistory"
 const NEW_PERSON_THRESHOLD = 10
 const CHANGE_AGE_THRESHOLD_MS = 30 * DAY_MS
 
-export type BackupSuggestion = { reason: "newPeople"; count: number } | { reason: "oldChanges" }
+type BackupSuggestion = { reason: "newPeople"; count: number } | { reason: "oldChanges" }
 
 function countPeopleAddedAfter(records: Records, time: number) {
   let count = 0

@@ -30,7 +30,7 @@ export async function loadDrafts(services: Services) {
 }
 
 /** Updates the store first: the open form must keep working when the disk is full. */
-export function replaceDrafts({ keyValueStore }: Services, drafts: Draft[]) {
+function replaceDrafts({ keyValueStore }: Services, drafts: Draft[]) {
   useDraftStore.setState({ drafts })
   keyValueStore
     .setItem(STORAGE_KEY, JSON.stringify(drafts))

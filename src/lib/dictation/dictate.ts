@@ -7,7 +7,7 @@ import { createSilenceDetector } from "./silenceDetector"
 export const MAX_RECORDING_DURATION_MS = 8000
 export const RECOGNIZER_TIMEOUT_MS = 10_000
 
-export type DictationResult =
+type DictationResult =
   | { type: "transcribed"; transcript: string }
   | { type: "unavailable" | "denied" | "failed" | "cancelled" }
 

@@ -4,7 +4,7 @@ const SILENCE_DURATION_MS = 1200
 
 /**
  * Returns a function that takes each level and tells whether the speaker has finished. Silence is
- * relative to the loudest speech so far, because a party is never quiet.
+ * relative to the loudest speech so far, because the noise floor can be high.
  */
 export function createSilenceDetector() {
   let previousLevelDb = -Infinity

@@ -86,7 +86,7 @@ export function removeFromFolder(services: Services, folderId: string, personIds
   })
 }
 
-export type DeletedFolder = { folder: Folder; memberIds: string[] }
+type DeletedFolder = { folder: Folder; memberIds: string[] }
 
 /** Deletes the folder and keeps its people. Pass the result to `restoreFolder` to undo it. */
 export function deleteFolder(services: Services, folderId: string) {

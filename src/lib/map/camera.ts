@@ -6,7 +6,7 @@ import type { MapCamera } from "@/services/mapProvider"
 export type MapSize = { width: number; height: number }
 
 /** Web Mercator, with the world as the unit square and y growing southwards. */
-export type WorldPoint = { x: number; y: number }
+type WorldPoint = { x: number; y: number }
 
 export const TILE_SIZE = 256
 export const MAX_ZOOM = 19

@@ -2,7 +2,7 @@ import type { Language } from "@/lib/i18n"
 
 /*
  * Every adjective is friendly, says nothing about appearance, and has one form for all genders.
- * A letter with too few of its own borrows words with the same first sound. `other` serves names
+ * A letter with too few of its own uses words with the same first sound. `other` serves names
  * that do not start with a Latin letter.
  */
 

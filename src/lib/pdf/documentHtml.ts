@@ -17,7 +17,7 @@ export type PrintedPerson = {
   thumbnailUri: string | null
 }
 
-export type Heading = { title: string; subtitle: string }
+type Heading = { title: string; subtitle: string }
 
 export type Layout = { style: string; headerHtml: string; rows: Row[] }
 

@@ -10,7 +10,7 @@ export const PAGE = { widthPt: 595, heightPt: 842, marginPt: 36 }
 export const CONTENT_WIDTH_PX = 650
 const CONTENT_HEIGHT_PX = 955
 
-export const TITLE_HEIGHT_PX = 72
+const TITLE_HEIGHT_PX = 72
 export const LINE_HEIGHT_PX = 15
 export const FONT_SIZE_PX = 11
 

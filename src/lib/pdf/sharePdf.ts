@@ -28,7 +28,7 @@ const LAYOUTS = {
 /** The rest of the progress bar belongs to the renderer, which reports none. */
 const THUMBNAIL_PROGRESS_FRACTION = 0.9
 
-/** The photo, or else the sketch. An image that cannot be read leaves the initial in its stead. */
+/** The photo, or else the sketch. For an unreadable image, the PDF shows the initial. */
 async function createThumbnail({ imageStore }: Services, person: Person, maxEdgePx: number) {
   const fileName = person.photoUri ?? person.sketchUri
   if (!fileName) return null

@@ -9,7 +9,7 @@ import { EMPTY_PLACE_DETAILS, hasPin, type PlaceDetails } from "./placeDetails"
 import { placeSchema } from "./schema"
 
 /** An undefined field is kept, and a null one is removed. */
-export type PlaceChanges = { label?: string | null; pin?: Coordinates | null }
+type PlaceChanges = { label?: string | null; pin?: Coordinates | null }
 
 /** A pin that moves farther than this may be in another town. */
 const SAME_TOWN_RADIUS_M = 500

@@ -2,7 +2,7 @@ import { create } from "zustand"
 
 import type { Services } from "@/services"
 
-export type Entitlement = {
+type Entitlement = {
   unlimited: boolean
   purchasedAt: number | null
   receiptRef: string | null

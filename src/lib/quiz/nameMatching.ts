@@ -53,7 +53,7 @@ export function isSpacedLetter(character: Character | undefined): character is C
   )
 }
 
-/** The folded strings that give `name` away. */
+/** The folded strings that reveal `name`. */
 function listNameParts(name: string) {
   const foldedName = foldText(name).trim()
   const words = foldedName.match(WORD_PATTERN) ?? []

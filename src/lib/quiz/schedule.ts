@@ -8,7 +8,7 @@ export const KNOWN_STREAK = 4
 const GOT_INTERVAL_DAYS = [1, 3, 7, 21]
 const MAX_INTERVAL_DAYS = 60
 
-export const MISSED_INTERVAL_MS = HOUR_MS
+const MISSED_INTERVAL_MS = HOUR_MS
 
 type Answer = {
   personId: string

@@ -56,7 +56,7 @@ export function listPendingCards(session: QuizSession): SessionCard[] {
   ].filter(card => !isAnswered(session, card))
 }
 
-export function isBatchFinished(session: QuizSession) {
+function isBatchFinished(session: QuizSession) {
   return session.answers.length > 0 && listPendingCards(session).length === 0
 }
 

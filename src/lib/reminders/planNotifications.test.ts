@@ -19,7 +19,7 @@ type Subject = Partial<Pick<Person, "name" | "hook" | "note" | "metAt">> &
 /** A local time on 13 January 2027. */
 const toTimestamp = (time: string) => new Date(`2027-01-13T${time}`).getTime()
 
-function planFor(
+function buildPlan(
   subjects: Subject[],
   { now = toTimestamp("10:00"), hideOnLockScreen = false } = {}
 ) {
@@ -69,8 +69,8 @@ function planFor(
   return planNotifications(records, settings, now)
 }
 
-function listTimes(...parameters: Parameters<typeof planFor>) {
-  return planFor(...parameters).map(({ at }) => at)
+function listTimes(...parameters: Parameters<typeof buildPlan>) {
+  return buildPlan(...parameters).map(({ at }) => at)
 }
 
 describe.each(["America/St_Johns", "Asia/Kathmandu"])("clock hours in %s", timeZone => {
@@ -79,38 +79,42 @@ describe.each(["America/St_Johns", "Asia/Kathmandu"])("clock hours in %s", timeZ
   const createGroup = () => [65, 90, 115].map(offsetMin => ({ offsetsMin: [offsetMin] }))
 
   test("three reminders in one hour become one at the last time, which opens the quiz", () => {
-    expect(planFor(createGroup())).toMatchObject([
+    expect(buildPlan(createGroup())).toMatchObject([
       { at: toTimestamp("11:55"), body: { text: "3 names to recall", route: { type: "quiz" } } },
     ])
   })
 
   test("a plan made in mid-hour keeps the whole group", () => {
-    expect(planFor(createGroup(), { now: toTimestamp("11:40") })).toEqual(planFor(createGroup()))
+    expect(buildPlan(createGroup(), { now: toTimestamp("11:40") })).toEqual(
+      buildPlan(createGroup())
+    )
   })
 
   test("three reminders across two hours stay separate", () => {
-    expect(planFor([110, 115, 120].map(offsetMin => ({ offsetsMin: [offsetMin] })))).toHaveLength(3)
+    expect(buildPlan([110, 115, 120].map(offsetMin => ({ offsetsMin: [offsetMin] })))).toHaveLength(
+      3
+    )
   })
 
   test("a quiz due time is silent in an hour that has one of the person's offsets", () => {
     const subject = { offsetsMin: [65], nextDueAt: toTimestamp("11:50") }
-    expect(planFor([subject], { now: toTimestamp("11:30") })).toEqual([])
+    expect(buildPlan([subject], { now: toTimestamp("11:30") })).toEqual([])
   })
 
   test("a person's own offsets notify more than once in an hour", () => {
-    expect(planFor([{ offsetsMin: [5, 10, 15] }])).toHaveLength(3)
+    expect(buildPlan([{ offsetsMin: [5, 10, 15] }])).toHaveLength(3)
   })
 
   test("follow-ups are never grouped", () => {
     const followUp = { dueAt: toTimestamp("11:30"), state: "pending" as const }
-    expect(planFor(range(3).map(() => ({ offsetsMin: [], followUp })))).toHaveLength(3)
+    expect(buildPlan(range(3).map(() => ({ offsetsMin: [], followUp })))).toHaveLength(3)
   })
 
   test("120 people saved in 10 minutes leave room for a follow-up in 3 weeks", () => {
     const people = range(120).map(index => ({ metAt: toTimestamp("09:50") + index * 5000 }))
     const followUp = { dueAt: toTimestamp("10:00") + 21 * DAY_MS, state: "pending" as const }
 
-    const modes = planFor([...people, { offsetsMin: [], followUp }]).map(({ mode }) => mode)
+    const modes = buildPlan([...people, { offsetsMin: [], followUp }]).map(({ mode }) => mode)
 
     expect(modes).toEqual(["show", "show", "show", "followUp"])
   })
@@ -127,7 +131,7 @@ test.each<Subject>([{ mode: "show" }, { offsetsMin: [] }])("a due time is silent
 })
 
 test("a repeated offset notifies once", () => {
-  expect(planFor([{ offsetsMin: [60, 60] }])).toHaveLength(1)
+  expect(buildPlan([{ offsetsMin: [60, 60] }])).toHaveLength(1)
 })
 
 test("the soonest notifications are kept at the limit", () => {
@@ -141,25 +145,27 @@ test("the soonest notifications are kept at the limit", () => {
 
 test("a follow-up that is done is not planned", () => {
   const followUp = { dueAt: toTimestamp("11:30"), state: "done" as const }
-  expect(planFor([{ offsetsMin: [], followUp }])).toEqual([])
+  expect(buildPlan([{ offsetsMin: [], followUp }])).toEqual([])
 })
 
 test("a quiz reminder masks the name in the hook and the place", () => {
-  const [notification] = planFor([{ name: "Al Lark", hook: "Al always talks", offsetsMin: [1440] }])
+  const [notification] = buildPlan([
+    { name: "Al Lark", hook: "Al always talks", offsetsMin: [1440] },
+  ])
 
   expect(notification?.body.text).toBe("_____ always talks\nCafé _____ · Yesterday, 10:00")
 })
 
 test("a quiz reminder has no date whose blank would give away the name Jan", () => {
-  const [notification] = planFor([{ name: "Jan", offsetsMin: [10080] }])
+  const [notification] = buildPlan([{ name: "Jan", offsetsMin: [10080] }])
 
   expect(notification?.body.text).toBe("Café Lark · Met 7 days ago")
 })
 
 test("a quiz reminder without a hook uses the masked note", () => {
-  expect(planFor([{ note: "Dana keeps bees" }])[0]?.body.text).toMatch(/^_____ keeps bees\n/)
+  expect(buildPlan([{ note: "Dana keeps bees" }])[0]?.body.text).toMatch(/^_____ keeps bees\n/)
 })
 
 test("a private reminder has no answer actions", () => {
-  expect(planFor([{}], { hideOnLockScreen: true })[0]?.mode).toBe("show")
+  expect(buildPlan([{}], { hideOnLockScreen: true })[0]?.mode).toBe("show")
 })

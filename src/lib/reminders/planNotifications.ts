@@ -17,7 +17,7 @@ import {
 
 export type NotificationRecords = ScheduleRecords & Pick<Records, "people" | "places">
 
-export type PlanSettings = Pick<Settings, "hideOnLockScreen"> & {
+type PlanSettings = Pick<Settings, "hideOnLockScreen"> & {
   pendingLimit: number
   t: TFunction
   language: string
@@ -107,7 +107,7 @@ function describeMeeting(
   recall: Recall
 ) {
   const placeLabel = placeId && places.get(placeId)?.label
-  // An earlier day is written with its month, and "13 _____" would give away the name Jan.
+  // An earlier day is written with its month, and "13 _____" would reveal the name Jan.
   const hidesDate = recall.mode === "quiz" && countCalendarDays(metAt, recall.at) > 1
   const time = hidesDate
     ? formatMetLabel(settings.t, metAt, recall.at)

@@ -2,12 +2,12 @@ import { buildSmoothPath, EMPTY_DRAWING, reduceDrawing, type DrawingAction } fro
 
 const BEGIN: DrawingAction = { type: "beginStroke", ink: "red", point: { x: 0, y: 0 } }
 
-function draw(...actions: DrawingAction[]) {
+function drawStrokes(...actions: DrawingAction[]) {
   return actions.reduce(reduceDrawing, EMPTY_DRAWING).strokes
 }
 
 test("a finger at rest leaves a single point", () => {
-  const strokes = draw(BEGIN, { type: "extendStroke", point: { x: 1, y: 1 } })
+  const strokes = drawStrokes(BEGIN, { type: "extendStroke", point: { x: 1, y: 1 } })
 
   expect(strokes).toEqual([{ ink: "red", points: [{ x: 0, y: 0 }] }])
 })
@@ -15,11 +15,13 @@ test("a finger at rest leaves a single point", () => {
 test("undo removes the whole last stroke and no other", () => {
   const extend: DrawingAction = { type: "extendStroke", point: { x: 9, y: 9 } }
 
-  expect(draw(BEGIN, extend, BEGIN, extend, { type: "undo" })).toEqual(draw(BEGIN, extend))
+  expect(drawStrokes(BEGIN, extend, BEGIN, extend, { type: "undo" })).toEqual(
+    drawStrokes(BEGIN, extend)
+  )
 })
 
 test("undo after clear restores every stroke", () => {
-  expect(draw(BEGIN, BEGIN, { type: "clear" }, { type: "undo" })).toHaveLength(2)
+  expect(drawStrokes(BEGIN, BEGIN, { type: "clear" }, { type: "undo" })).toHaveLength(2)
 })
 
 test("a path curves through midpoints and ends at the last point", () => {

@@ -12,7 +12,7 @@ export type Point = { x: number; y: number }
 
 export type Stroke = { ink: Ink; points: [Point, ...Point[]] }
 
-export type Drawing = {
+type Drawing = {
   strokes: Stroke[]
   /** The values of `strokes` that Undo returns to, latest last. */
   history: Stroke[][]

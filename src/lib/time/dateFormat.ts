@@ -7,7 +7,7 @@ import type { TFunction } from "i18next"
 import { DAY_MS } from "./durations"
 
 /** A leap year, so that 29 February exists. */
-export const BIRTHDAY_REFERENCE_YEAR = 2000
+const BIRTHDAY_REFERENCE_YEAR = 2000
 
 type DateFormatOptions = { t: TFunction; language: string; now: number; uses24HourClock: boolean }
 
@@ -18,19 +18,21 @@ export function countCalendarDays(from: number, to: number) {
 }
 
 export function createDateFormat({ t, language, now, uses24HourClock }: DateFormatOptions) {
-  const format = (timestamp: number, pattern: string) =>
+  const formatTimestamp = (timestamp: number, pattern: string) =>
     dayjs(timestamp).locale(language).format(pattern)
 
   /** "9:40" */
-  const formatTime = (timestamp: number) => format(timestamp, uses24HourClock ? "H:mm" : "h:mm A")
+  const formatTime = (timestamp: number) =>
+    formatTimestamp(timestamp, uses24HourClock ? "H:mm" : "h:mm A")
 
   /** "4 Jan 2026" */
-  const formatFullDate = (timestamp: number) => format(timestamp, t("dates.patterns.dayMonthYear"))
+  const formatFullDate = (timestamp: number) =>
+    formatTimestamp(timestamp, t("dates.patterns.dayMonthYear"))
 
   /** "4 Jan", with the year when it is not the current one. */
   const formatDate = (timestamp: number) =>
     dayjs(timestamp).isSame(now, "year")
-      ? format(timestamp, t("dates.patterns.dayMonth"))
+      ? formatTimestamp(timestamp, t("dates.patterns.dayMonth"))
       : formatFullDate(timestamp)
 
   /** "Today", "Yesterday", "Tomorrow", a weekday in the coming week, or the date. */
@@ -39,7 +41,7 @@ export function createDateFormat({ t, language, now, uses24HourClock }: DateForm
     if (dayCount === 0) return t("dates.today")
     if (dayCount === -1) return t("dates.yesterday")
     if (dayCount === 1) return t("dates.tomorrow")
-    return dayCount > 1 && dayCount < 7 ? format(timestamp, "dddd") : formatDate(timestamp)
+    return dayCount > 1 && dayCount < 7 ? formatTimestamp(timestamp, "dddd") : formatDate(timestamp)
   }
 
   return {
@@ -53,15 +55,20 @@ export function createDateFormat({ t, language, now, uses24HourClock }: DateForm
     formatRecentTime(timestamp: number) {
       const daysAgo = countCalendarDays(timestamp, now)
       if (daysAgo === 0) return formatTime(timestamp)
-      return daysAgo > 0 && daysAgo < 7 ? format(timestamp, "ddd") : formatDate(timestamp)
+      return daysAgo > 0 && daysAgo < 7 ? formatTimestamp(timestamp, "ddd") : formatDate(timestamp)
     },
     /** "January 2026" */
-    formatMonthAndYear: (timestamp: number) => format(timestamp, t("dates.patterns.monthYear")),
+    formatMonthAndYear: (timestamp: number) =>
+      formatTimestamp(timestamp, t("dates.patterns.monthYear")),
     /** "February" for `month` 2. */
-    formatMonth: (month: number) => format(+new Date(BIRTHDAY_REFERENCE_YEAR, month - 1), "MMMM"),
+    formatMonth: (month: number) =>
+      formatTimestamp(+new Date(BIRTHDAY_REFERENCE_YEAR, month - 1), "MMMM"),
     /** "29 February" */
     formatBirthday: (month: number, day: number) =>
-      format(+new Date(BIRTHDAY_REFERENCE_YEAR, month - 1, day), t("dates.patterns.birthday")),
+      formatTimestamp(
+        +new Date(BIRTHDAY_REFERENCE_YEAR, month - 1, day),
+        t("dates.patterns.birthday")
+      ),
   }
 }
 
