@@ -7,11 +7,12 @@ import { createBrowserCueServices } from "./fakes/createBrowserCueServices"
 
 /** Real storage, which works in a browser, and a stand-in for everything else. */
 export async function createDevServices() {
+  const database = createDatabase()
   const services = {
     ...createFakeServices(),
     ...(await createBrowserCueServices()),
     ...(await createBrowserBackupServices()),
-    database: createDatabase(),
+    database,
     keyValueStore: createKeyValueStore(),
   }
   services.host.languageCodes = navigator.languages.map(tag => new Intl.Locale(tag).language)

@@ -15,6 +15,10 @@ const config = getDefaultConfig(__dirname)
 config.watchFolders = [path.resolve(__dirname, "..")]
 // expo-sqlite runs SQLite as WebAssembly in the browser.
 config.resolver.assetExts.push("wasm")
+// Evaluates each module at its first use instead of at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+})
 
 // Uniwind resolves these paths from the working directory, which is the repository root.
 module.exports = withUniwindConfig(config, {

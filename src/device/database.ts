@@ -15,6 +15,9 @@ export function createDatabase(): Database {
     return connection
   }
 
+  // The file opens while the UI loads. After a failure, the first statement tries again.
+  getConnection().catch(() => undefined)
+
   return {
     async execute(sql) {
       await (await getConnection()).execAsync(sql)

@@ -1,3 +1,4 @@
+import { debounce } from "es-toolkit/function"
 import { useEffect } from "react"
 
 import { i18n } from "@/lib/i18n"
@@ -13,6 +14,9 @@ import { useSettingsStore } from "@/lib/settings/store"
 import { useOnForeground } from "./useOnForeground"
 import { useServices } from "./useServices"
 
+/** Lets the screen show a change before the plan is computed. */
+const SYNC_DELAY_MS = 200
+
 /** Keeps the system's notifications current while the app is open. */
 export function useNotificationSync() {
   const services = useServices()
@@ -22,17 +26,18 @@ export function useNotificationSync() {
   )
 
   useEffect(() => {
-    function requestSync() {
+    const requestSync = debounce(() => {
       syncNotifications(services).catch((error: unknown) =>
         console.warn("Failed to sync notifications", error)
       )
-    }
+    }, SYNC_DELAY_MS)
 
     const unsubscribers = [useRecordStore, useSettingsStore, useNotificationPermissionStore].map(
       store => store.subscribe(requestSync)
     )
     i18n.on("languageChanged", requestSync)
     return () => {
+      requestSync.cancel()
       unsubscribers.forEach(unsubscribe => unsubscribe())
       i18n.off("languageChanged", requestSync)
     }

@@ -1,38 +1,27 @@
 import { useNavigation } from "@react-navigation/native"
 import Brain from "lucide-react-native/icons/brain"
-import Cake from "lucide-react-native/icons/cake"
 import Ellipsis from "lucide-react-native/icons/ellipsis"
 import Pencil from "lucide-react-native/icons/pencil"
-import Plus from "lucide-react-native/icons/plus"
-import StickyNote from "lucide-react-native/icons/sticky-note"
 import Trash from "lucide-react-native/icons/trash"
+import { useDeferredValue } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { SaveToContactsTile } from "@/components/contacts/SaveToContactsTile"
-import { MeetingTimeline } from "@/components/encounters/MeetingTimeline"
 import { MetAgainTile } from "@/components/encounters/MetAgainTile"
-import { PersonFollowUpRows } from "@/components/followUps/PersonFollowUpRows"
 import { PersonHookCard } from "@/components/memoryHooks/PersonHookCard"
 import { confirmAndDeletePeople } from "@/components/people/confirmAndDeletePeople"
-import { AddPictureChips } from "@/components/pictures/AddPictureChips"
-import { PersonPictures } from "@/components/pictures/PersonPictures"
-import { PersonPlaceCard } from "@/components/places/PersonPlaceCard"
-import { PersonReminderRow } from "@/components/reminders/PersonReminderRow"
-import { Chip } from "@/components/ui/Chip"
 import { IconButton } from "@/components/ui/IconButton"
-import { ListRow } from "@/components/ui/ListRow"
-import { ListSection } from "@/components/ui/ListSection"
 import { showMenu } from "@/components/ui/overlay/showMenu"
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView"
 import { StackHeader } from "@/components/ui/StackHeader"
-import { useDateFormat } from "@/hooks/useDateFormat"
 import { useServices } from "@/hooks/useServices"
 import type { PersonEntry } from "@/lib/people/entries"
 import type { RootStackParamList } from "@/navigation/routes"
 
 import { ActionTile } from "./ActionTile"
 import { PersonNotes } from "./PersonNotes"
+import { PersonSections } from "./PersonSections"
 import { PersonSummary } from "./PersonSummary"
 
 type PersonDetailProps = {
@@ -45,9 +34,10 @@ export function PersonDetail({ entry, onClose }: PersonDetailProps) {
   const { t } = useTranslation()
   const services = useServices()
   const navigation = useNavigation()
-  const { formatBirthday } = useDateFormat()
+  // The name and hook appear first, and the map and the rest follow in the next render.
+  const showsSections = useDeferredValue(true, false)
   const { person } = entry
-  const { id: personId, birthdayMonth, birthdayDay } = person
+  const personId = person.id
 
   function openEditor(focusedField?: RootStackParamList["EditPerson"]["focusedField"]) {
     navigation.navigate("EditPerson", { personId, focusedField })
@@ -91,36 +81,7 @@ export function PersonDetail({ entry, onClose }: PersonDetailProps) {
           <SaveToContactsTile person={person} />
         </View>
         <PersonNotes person={person} />
-        <PersonPlaceCard entry={entry} />
-        <ListSection>
-          <PersonFollowUpRows personId={personId} />
-          <PersonReminderRow personId={personId} />
-          <ListRow
-            icon={Cake}
-            hue="pink"
-            label={t("fields.birthday")}
-            value={
-              birthdayMonth && birthdayDay
-                ? formatBirthday(birthdayMonth, birthdayDay)
-                : t("common.add")
-            }
-            onPress={() => openEditor("birthdayDay")}
-          />
-        </ListSection>
-        <PersonPictures person={person} />
-        <View className="flex-row flex-wrap gap-x-2">
-          <AddPictureChips person={person} />
-          {!person.note && (
-            <Chip
-              icon={StickyNote}
-              trailingIcon={Plus}
-              label={t("fields.note")}
-              accessibilityLabel={t("person.addNote")}
-              onPress={() => openEditor("note")}
-            />
-          )}
-        </View>
-        <MeetingTimeline entry={entry} />
+{showsSections && <PersonSections entry={entry} onEdit={openEditor} />}
       </ScreenScrollView>
     </>
   )

@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list"
 import { partition } from "es-toolkit/array"
 import type { ReactElement } from "react"
+import { FlatList } from "react-native"
 
-import { LIST_PROPS } from "@/components/people/listProps"
+import { SHORT_LIST_PROPS } from "@/components/people/listProps"
 import { NoResults } from "@/components/people/NoResults"
 import { CardSegment } from "@/components/ui/CardSegment"
 import type { PersonEntry } from "@/lib/people/entries"
@@ -33,8 +33,8 @@ export function PlacesView({ matches, query, header }: PlacesViewProps) {
 
   if (groups.length === 0) return <NoResults query={query} />
   return (
-    <FlashList
-      {...LIST_PROPS}
+    <FlatList
+      {...SHORT_LIST_PROPS}
       data={groups}
       keyExtractor={group => group.key}
       ListHeaderComponent={header}
