@@ -7,7 +7,7 @@ import serveFiles from "serve-handler"
 
 const PREVIEW_DIRECTORY = path.resolve(__dirname, "../../dev/dist")
 
-export type PreviewServer = { url: string; close(): void }
+type PreviewServer = { url: string; close(): void }
 
 /** Serves dev/dist on a free port, unless PREVIEW_URL names a server that is already running. */
 export async function startPreviewServer(): Promise<PreviewServer> {

@@ -1,12 +1,12 @@
 import type { Page } from "playwright-core"
 
-const QUIET_PERIOD_MS = 300
+const IDLE_DURATION_MS = 300
 const TIMEOUT_MS = 3_000
 
 /** Waits for fonts and for the DOM to stop changing. An endless animation only delays it. */
 export async function waitForStablePage(page: Page): Promise<void> {
   await page.evaluate(
-    async ({ quietPeriodMs, timeoutMs }) => {
+    async ({ idleDurationMs, timeoutMs }) => {
       await document.fonts.ready
 
       // Reanimated writes inline styles, so each of its frames is a mutation.
@@ -16,13 +16,13 @@ export async function waitForStablePage(page: Page): Promise<void> {
       observer.observe(document, { attributes: true, childList: true, subtree: true })
 
       while (
-        performance.now() - lastChangeTime < quietPeriodMs &&
+        performance.now() - lastChangeTime < idleDurationMs &&
         performance.now() - startTime < timeoutMs
       ) {
         await new Promise(requestAnimationFrame)
       }
       observer.disconnect()
     },
-    { quietPeriodMs: QUIET_PERIOD_MS, timeoutMs: TIMEOUT_MS }
+    { idleDurationMs: IDLE_DURATION_MS, timeoutMs: TIMEOUT_MS }
   )
 }

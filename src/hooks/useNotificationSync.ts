@@ -15,7 +15,7 @@ import { useOnForeground } from "./useOnForeground"
 import { useServices } from "./useServices"
 
 /** Lets the screen show a change before the plan is computed. */
-const SYNC_DELAY_MS = 200
+const SYNC_DELAY_MS = 50
 
 /** Keeps the system's notifications current while the app is open. */
 export function useNotificationSync() {

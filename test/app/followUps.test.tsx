@@ -128,6 +128,7 @@ test("Done removes the follow-up and its delivered notification", async () => {
   await openTab("Follow-ups")
 
   await press(`Done: ${LABEL}`)
+  await advanceTime()
 
   expect(screen.getByText("Nothing to follow up")).toBeOnTheScreen()
   expect(services.notifier.delivered).toEqual([])

@@ -31,7 +31,8 @@ async function renderMap(people: NewPerson[], setUp?: (services: TestServices) =
 const queryMarker = (name: string | RegExp) => screen.queryByRole("button", { name })
 
 async function scrollList(y: number) {
-  const [list] = screen.container.queryAll(element => element.type === "RCTScrollView")
+  // The first scroll view is the hidden All list.
+  const list = screen.container.queryAll(element => element.type === "RCTScrollView").at(-1)
   await fireEvent.scroll(list, {
     nativeEvent: {
       contentOffset: { x: 0, y },

@@ -33,7 +33,7 @@ export function PasteStep({
   const { t, i18n } = useTranslation()
   const [errorMessage, setErrorMessage] = useState<string>()
 
-  function preview() {
+  function openPreview() {
     try {
       const people = parseNameList(text)
       if (people.length > 0) onPreview(people)
@@ -49,7 +49,7 @@ export function PasteStep({
   return (
     <>
       <StackHeader title={t("addList.title")}>
-        <Button variant="raised" isCompact label={t("addList.preview")} onPress={preview} />
+        <Button variant="raised" isCompact label={t("addList.preview")} onPress={openPreview} />
       </StackHeader>
       <ScreenScrollView>
         <Text variant="secondary" className="px-1">

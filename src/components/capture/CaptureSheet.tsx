@@ -48,7 +48,7 @@ export function CaptureSheet({ name = "", folderId, startsListening = false }: C
 
   const isExpired = () => services.clock.getNow() - session.metAt > SESSION_LIFETIME_MS
 
-  // An empty sheet left open in a pocket must not give the next person an old time and place.
+  // An empty sheet that was left open must not give the next person an old time and place.
   useOnForeground(() => {
     const values = form.getValues()
     if (isExpired() && !hasPersonalInput(values))

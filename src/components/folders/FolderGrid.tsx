@@ -1,11 +1,10 @@
-import { FlashList } from "@shopify/flash-list"
 import { clamp } from "es-toolkit/math"
 import Plus from "lucide-react-native/icons/plus"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { Pressable, useWindowDimensions, View } from "react-native"
+import { FlatList, Pressable, useWindowDimensions, View } from "react-native"
 
-import { LIST_PROPS } from "@/components/people/listProps"
+import { SHORT_LIST_PROPS } from "@/components/people/listProps"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import type { FolderGroup } from "@/lib/folders/selectors"
@@ -46,21 +45,18 @@ export function FolderGrid({
   const items: (FolderGroup | "new")[] = isSearching ? groups : [...groups, "new"]
 
   return (
-    <View
-      className="flex-1"
-      // A screen that is hidden may report a width of zero.
-      onLayout={event => setWidth(event.nativeEvent.layout.width || width)}
-    >
+    <View className="flex-1" onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       {width > 0 && (
-        <FlashList
-          {...LIST_PROPS}
+        <FlatList
+          // FlatList cannot change numColumns while mounted.
+          key={columnCount}
+          {...SHORT_LIST_PROPS}
           contentContainerStyle={CONTENT_STYLE}
           data={items}
           numColumns={columnCount}
           keyExtractor={item => (item === "new" ? item : item.folder.id)}
-          getItemType={item => typeof item}
           renderItem={({ item }) => (
-            <View className="grow flex-row px-1.5 pb-3">
+            <View className="flex-row px-1.5 pb-3" style={{ width: `${100 / columnCount}%` }}>
               {item === "new" ? (
                 <NewFolderCard />
               ) : (

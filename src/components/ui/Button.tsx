@@ -8,7 +8,7 @@ import { Icon, type IconComponent } from "./Icon"
 import { RaisedSurface } from "./RaisedSurface"
 import { Text } from "./Text"
 
-export type ButtonProps = {
+type ButtonProps = {
   label: string
   onPress: () => void
   /** A screen has at most one "raised" button: the action that is waiting. */

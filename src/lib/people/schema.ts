@@ -11,7 +11,7 @@ import type { Person } from "@/lib/records/types"
 
 export const MAX_NAME_LENGTH = 80
 export const MAX_HOOK_LENGTH = 200
-export const MAX_NOTE_LENGTH = 2000
+const MAX_NOTE_LENGTH = 2000
 const MAX_DETAIL_LENGTH = 200
 
 const DAYS_IN_MONTH = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31]

@@ -4,7 +4,7 @@ import type { PersonEntry } from "./entries"
 
 export type PeopleSection = { title: string | null; entries: PersonEntry[] }
 
-export type Period = { type: "today" | "yesterday" | "thisWeek" | "month"; startsAt: number }
+type Period = { type: "today" | "yesterday" | "thisWeek" | "month"; startsAt: number }
 
 function getPeriod(metAt: number, now: number): Period {
   const today = dayjs(now).startOf("day")

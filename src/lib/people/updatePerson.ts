@@ -6,7 +6,7 @@ import type { Services } from "@/services"
 
 import { personSchema } from "./schema"
 
-export type PersonChanges = Partial<Omit<Person, "id" | "createdAt" | "updatedAt">>
+type PersonChanges = Partial<Omit<Person, "id" | "createdAt" | "updatedAt">>
 
 export async function requirePerson(writer: RecordWriter, personId: string) {
   const person = await writer.get("people", personId)
