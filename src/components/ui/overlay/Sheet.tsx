@@ -9,6 +9,7 @@ import { SPRING } from "@/lib/theme/motion"
 import { Text } from "../Text"
 import { Backdrop } from "./Backdrop"
 import { setHasUnsavedChanges } from "./overlayStore"
+import { SheetPositionCorrector } from "./SheetPositionCorrector"
 import { confirmDiscard } from "./showDialog"
 import { useOverlay } from "./useOverlay"
 import { useScrollToFocusedInput } from "./useScrollToFocusedInput"
@@ -65,6 +66,7 @@ export function Sheet({ title, isTitleHidden, footer, hasUnsavedChanges, childre
         handleComponent={SheetHandle}
         onClose={close}
       >
+        <SheetPositionCorrector />
         <BottomSheetView>
           {/* The sheet grows by the keyboard's height, which lifts the content above it. */}
           <View
