@@ -3,16 +3,31 @@ import Brain from "lucide-react-native/icons/brain"
 import Camera from "lucide-react-native/icons/camera"
 import Users from "lucide-react-native/icons/users"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { StackHeader } from "@/components/ui/StackHeader"
+import { hideToast } from "@/components/ui/toast/showToast"
 
 export function SavedStep({ personIds }: { personIds: string[] }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+
+  // Undo would delete the people that the next screen shows.
+  function openPhotoRound() {
+    hideToast()
+    navigation.navigate("PhotoRound", { personIds })
+  }
+
+  function openQuiz() {
+    hideToast()
+    navigation.navigate("QuizSession", { scope: { type: "people", personIds } })
+  }
+
   return (
-    <>
+    // The padding keeps the buttons above the Undo toast.
+    <View className="flex-1 pb-14">
       <StackHeader />
       <EmptyState
         icon={Users}
@@ -24,15 +39,9 @@ export function SavedStep({ personIds }: { personIds: string[] }) {
           variant="raised"
           icon={Camera}
           label={t("addList.addPhotos")}
-          onPress={() => navigation.navigate("PhotoRound", { personIds })}
+          onPress={openPhotoRound}
         />
-        <Button
-          icon={Brain}
-          label={t("addList.quiz")}
-          onPress={() =>
-            navigation.navigate("QuizSession", { scope: { type: "people", personIds } })
-          }
-        />
+        <Button icon={Brain} label={t("addList.quiz")} onPress={openQuiz} />
         <Button
           variant="plain"
           isCompact
@@ -40,6 +49,6 @@ export function SavedStep({ personIds }: { personIds: string[] }) {
           onPress={() => navigation.goBack()}
         />
       </EmptyState>
-    </>
+    </View>
   )
 }

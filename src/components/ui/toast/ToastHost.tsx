@@ -6,24 +6,33 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast, { type ToastConfig } from "react-native-toast-message"
 
 import { Icon } from "../Icon"
+import { selectIsOverlayOpen, useOverlayStore } from "../overlay/overlayStore"
 import { Text } from "../Text"
 import { hideToast, reportFailure, type ToastContent } from "./showToast"
-
-/** Clears the tab bar and the raised button above it. */
-const BOTTOM_CLEARANCE = 148
+import { useBottomClearance } from "./useBottomClearance"
 
 const TOAST_CONFIG: ToastConfig = {
-  info: ({ isVisible, props }) => isVisible && <ToastView {...(props as ToastContent)} />,
+  info: ({ isVisible, position, props }) => {
+    if (!isVisible) return null
+    const content = props as ToastContent
+    return position === "top" ? <ToastView {...content} /> : <BottomToast {...content} />
+  },
 }
 
 export function ToastHost() {
   const insets = useSafeAreaInsets()
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 8} bottomOffset={insets.bottom} />
+}
+
+/** Follows the current screen's controls, and is hidden while a later sheet or dialog is open. */
+function BottomToast(content: ToastContent) {
+  const clearance = useBottomClearance()
+  const isOverlayOpen = useOverlayStore(selectIsOverlayOpen)
+  if (isOverlayOpen) return null
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      topOffset={insets.top + 8}
-      bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
-    />
+    <View className="w-full items-center" style={{ marginBottom: clearance }}>
+      <ToastView {...content} />
+    </View>
   )
 }
 

@@ -4,7 +4,7 @@ import Toast from "react-native-toast-message"
 import { announceText } from "../announceText"
 import { i18n } from "@/lib/i18n"
 
-import { useOverlayStore } from "../overlay/overlayStore"
+import { selectIsOverlayOpen, useOverlayStore } from "../overlay/overlayStore"
 
 export type ToastContent = {
   message: string
@@ -17,7 +17,7 @@ export const UNDO_DURATION_MS = 7000
 
 /** Replaces the current toast. */
 export function showToast(content: ToastContent) {
-  const isOverlayOpen = useOverlayStore.getState().overlays.some(overlay => !overlay.isClosing)
+  const isOverlayOpen = selectIsOverlayOpen(useOverlayStore.getState())
   announceText(content.message)
   Toast.show({
     type: "info",
