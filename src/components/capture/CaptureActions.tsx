@@ -13,12 +13,12 @@ export function CaptureActions({ hasFailed, onSubmit }: CaptureActionsProps) {
       <ErrorText message={hasFailed ? t("common.saveFailed") : null} />
       <View className="flex-row gap-3">
         <Button
-          className="flex-1"
+          className="shrink grow"
           label={t("capture.saveAndAddNext")}
           onPress={() => onSubmit(true)}
         />
         <Button
-          className="flex-1"
+          className="min-w-28 grow"
           variant="raised"
           label={t("common.save")}
           onPress={() => onSubmit(false)}

@@ -51,9 +51,11 @@ export function CaptureFields({ detection, startsListening, onSubmit }: CaptureF
         submitBehavior="submit"
         onSubmitEditing={onSubmit}
       />
-      <View className="-my-1 flex-row items-center gap-2">
+      <View className="-my-1 flex-row items-center gap-1.5">
         <PlaceChip detection={detection} onPress={() => setIsEditingPlace(!isEditingPlace)} />
-        <FolderChip folderIds={folderField.value} onChange={folderField.onChange} />
+        <View className="max-w-[38%]">
+          <FolderChip folderIds={folderField.value} onChange={folderField.onChange} />
+        </View>
         <View className="ml-auto">
           <Chip
             label={t(isExpanded ? "capture.less" : "capture.more")}

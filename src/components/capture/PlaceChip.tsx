@@ -4,6 +4,7 @@ import MapPinOff from "lucide-react-native/icons/map-pin-off"
 import Pencil from "lucide-react-native/icons/pencil"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
+import { useWindowDimensions } from "react-native"
 import { useStore } from "zustand"
 
 import { Chip } from "@/components/ui/Chip"
@@ -11,6 +12,9 @@ import { usePlaceLabel } from "@/hooks/usePlaceLabel"
 import type { CaptureValues } from "@/lib/capture/form"
 import type { PlaceDetection } from "@/lib/places/detectPlace"
 import { applyTypedLabel, hasPin } from "@/lib/places/placeDetails"
+
+/** In a narrower window the pencil would truncate even a short label. */
+const MIN_WINDOW_WIDTH_FOR_PENCIL = 360
 
 export function PlaceChip({
   detection,
@@ -21,6 +25,7 @@ export function PlaceChip({
 }) {
   const { t } = useTranslation()
   const { place: detectedPlace, isLocating } = useStore(detection)
+  const hasPencil = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_PENCIL
   const typedLabel = useWatch<CaptureValues, "placeLabel">({ name: "placeLabel" })
   const place = applyTypedLabel(detectedPlace, typedLabel)
   const placeLabel = usePlaceLabel(place)
@@ -36,7 +41,7 @@ export function PlaceChip({
       accessibilityLabel={t("capture.editPlace", { label })}
       hue={isKnown ? "teal" : undefined}
       icon={isKnown ? MapPin : unknownIcon}
-      trailingIcon={Pencil}
+      trailingIcon={hasPencil ? Pencil : undefined}
       onPress={onPress}
     />
   )

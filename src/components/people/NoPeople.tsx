@@ -6,6 +6,7 @@ import { openCapture } from "@/components/capture/openCapture"
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { NameBadge } from "@/components/ui/NameBadge"
+import { ShrinkablePicture } from "@/components/ui/ShrinkablePicture"
 import { Text } from "@/components/ui/Text"
 
 export function NoPeople() {
@@ -13,32 +14,34 @@ export function NoPeople() {
   const navigation = useNavigation()
 
   const picture = (
-    // A shortcut for touch only: the capture tile is the accessible control.
-    <Pressable
-      role="none"
-      tabIndex={-1}
-      className="h-52 w-72 items-center justify-end"
-      onPress={() => openCapture()}
-    >
-      <NameBadge
-        hue="orange"
-        className="absolute left-0 top-3 w-40 -rotate-12"
-        contentClassName="h-16"
-      />
-      <NameBadge
-        hue="teal"
-        className="absolute right-0 top-1 w-40 rotate-9"
-        contentClassName="h-16"
-      />
-      <NameBadge
-        className="w-52 -rotate-2 shadow-xl"
-        contentClassName="h-[88px] items-center justify-center"
+    <ShrinkablePicture height={228}>
+      {/* A shortcut for touch only: the capture tile is the accessible control. */}
+      <Pressable
+        role="none"
+        tabIndex={-1}
+        className="h-52 w-72 items-center justify-end"
+        onPress={() => openCapture()}
       >
-        <Text className="text-[44px] font-extrabold leading-[52px]" allowFontScaling={false}>
-          ?
-        </Text>
-      </NameBadge>
-    </Pressable>
+        <NameBadge
+          hue="orange"
+          className="absolute left-0 top-3 w-40 -rotate-12"
+          contentClassName="h-16"
+        />
+        <NameBadge
+          hue="teal"
+          className="absolute right-0 top-1 w-40 rotate-9"
+          contentClassName="h-16"
+        />
+        <NameBadge
+          className="w-52 -rotate-2 shadow-xl"
+          contentClassName="h-[88px] items-center justify-center"
+        >
+          <Text className="text-[44px] font-extrabold leading-[52px]" allowFontScaling={false}>
+            ?
+          </Text>
+        </NameBadge>
+      </Pressable>
+    </ShrinkablePicture>
   )
 
   return (

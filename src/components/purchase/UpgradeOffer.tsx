@@ -23,9 +23,9 @@ export function UpgradeOffer() {
   const { t } = useTranslation()
   return (
     <ScreenScrollView>
-      <View className="grow justify-center gap-5">
+      <View className="grow justify-center">
         <UnlimitedPicture icon={InfinityIcon} hue="blue" />
-        <View className="items-center gap-1.5">
+        <View className="items-center gap-1.5 pb-4">
           <Text role="heading" variant="heading" className="text-center">
             {t("purchase.offer.title")}
           </Text>

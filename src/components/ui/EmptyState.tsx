@@ -6,13 +6,14 @@ import { mergeClasses } from "@/lib/theme/mergeClasses"
 
 import { Icon, type IconComponent } from "./Icon"
 import { NameBadge } from "./NameBadge"
+import { ShrinkablePicture } from "./ShrinkablePicture"
 import { Text } from "./Text"
 
 type EmptyStateProps = {
   /** Drawn on a tilted badge. */
   icon?: IconComponent
   hue?: Hue
-  /** Replaces the badge. */
+  /** A `ShrinkablePicture` that replaces the badge. */
   picture?: ReactNode
   title: string
   message?: string
@@ -22,7 +23,7 @@ type EmptyStateProps = {
   children?: ReactNode
 }
 
-/** Fills the remaining space, and scrolls when it does not fit. */
+/** Fills the remaining space, shrinking its picture and then scrolling when it does not fit. */
 export function EmptyState({
   icon,
   hue = "blue",
@@ -37,24 +38,22 @@ export function EmptyState({
       className="flex-1"
       contentContainerClassName={mergeClasses(
         "grow items-center gap-2 px-6",
-        !isCompact && "justify-center py-6"
+        !isCompact && "justify-center pb-4 pt-2"
       )}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
     >
-      {!isCompact && (
-        <View aria-hidden className="mb-5">
-          {picture}
-          {icon && (
-            <NameBadge
-              hue={hue}
-              className="w-44 -rotate-3"
-              contentClassName="h-[72px] items-center justify-center"
-            >
-              <Icon icon={icon} color={`${hue}-label`} size={36} />
-            </NameBadge>
-          )}
-        </View>
+      {!isCompact && picture}
+      {!isCompact && icon && (
+        <ShrinkablePicture height={156}>
+          <NameBadge
+            hue={hue}
+            className="w-44 -rotate-3"
+            contentClassName="h-[72px] items-center justify-center"
+          >
+            <Icon icon={icon} color={`${hue}-label`} size={36} />
+          </NameBadge>
+        </ShrinkablePicture>
       )}
       <Text role="heading" variant="heading" className="max-w-72 text-center">
         {title}
