@@ -1,3 +1,4 @@
+import { updateBackupHistory } from "@/lib/backup/backupHistory"
 import { saveEntitlement } from "@/lib/purchase/entitlement"
 import { writeRecords } from "@/lib/records/access"
 import type { RecordLists } from "@/lib/records/types"
@@ -36,6 +37,7 @@ export function createControls(services: DevServices) {
     async loadSamples() {
       await services.imageStore.writeBase64(SAMPLE_SKETCH.fileName, SAMPLE_SKETCH.drawBase64())
       await loadRecords(createSampleRecords(services.clock.getNow(), SAMPLE_SKETCH.fileName))
+      await updateBackupHistory(services, { lastBackupAt: services.clock.getNow() })
     },
     loadGenerated: (personCount: number, seed = 1) =>
       loadRecords(generateRecords({ personCount, seed, now: services.clock.getNow() })),

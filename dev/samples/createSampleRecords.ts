@@ -14,19 +14,24 @@ type Sample = Partial<Person> &
     quiz?: { streak: number; missedCount: number; dueInDays: number }
   }
 
-const FOLDER_NAMES = { neighbours: "Neighbours", conference: "Lisbon conf", climbing: "Climbing" }
+/** `getHue` gives these ids three different hues. */
+const FOLDER_NAMES = {
+  neighbourhood: "Neighbours",
+  lisbonConf: "Lisbon conf",
+  climbing: "Climbing",
+}
 
 const { cafe, conference, street, gym, porto } = SAMPLE_PLACES
 
 // prettier-ignore
 const SAMPLES: Sample[] = [
-  { id: "dana", name: "Dana Whitfield", daysAgo: 0.01, place: cafe, hook: "Restores tiles, green scarf", pronunciation: "DAY-nuh", role: "Tile restorer", birthdayMonth: 2, birthdayDay: 29, folderIds: ["neighbours"] },
+  { id: "dana", name: "Dana Whitfield", daysAgo: 0.01, place: cafe, hook: "Restores tiles, green scarf", pronunciation: "DAY-nuh", role: "Tile restorer", birthdayMonth: 2, birthdayDay: 29, folderIds: ["neighbourhood"] },
   { id: "teo", name: "Teo Marín", daysAgo: 3, place: cafe, hook: "Tattooed Teo from the espresso bar", pronunciation: "TEH-oh mah-REEN", role: "Barista", note: "Sleeve of ferns. Works mornings.", quiz: { streak: 2, missedCount: 1, dueInDays: -1 } },
-  { id: "priya", name: "Priya Raman", daysAgo: 4, place: conference, hook: "Asked about offline maps", company: "Fieldnote", role: "Product lead", meetingContext: "Sat next to me at the keynote", folderIds: ["conference"], quiz: { streak: 0, missedCount: 3, dueInDays: -0.5 } },
-  { id: "aoi", name: "森田葵", daysAgo: 4.1, place: conference, hook: "Talk on type for tiny screens", pronunciation: "Morita Aoi", folderIds: ["conference"], quiz: { streak: 1, missedCount: 2, dueInDays: 1 } },
-  { id: "kofi", name: "Kofi Mensah", daysAgo: 4.2, place: conference, hook: "Coffee-free Kofi, drinks rooibos", company: "Harbour Labs", folderIds: ["conference"], quiz: { streak: 1, missedCount: 0, dueInDays: 1 } },
-  { id: "lucja", name: "Łucja Nowak", daysAgo: 8, place: street, hook: "Two greyhounds", pronunciation: "WOOTS-ya", note: "Second floor, blue door. Lent me the ladder.", folderIds: ["neighbours"], quiz: { streak: 4, missedCount: 1, dueInDays: 18 } },
-  { id: "sam", name: "Sam Okafor", daysAgo: 12, place: street, hook: "Runs the Thursday chess night", folderIds: ["neighbours"], quiz: { streak: 4, missedCount: 0, dueInDays: 12 } },
+  { id: "priya", name: "Priya Raman", daysAgo: 4, place: conference, hook: "Asked about offline maps", company: "Fieldnote", role: "Product lead", meetingContext: "Sat next to me at the keynote", folderIds: ["lisbonConf"], quiz: { streak: 0, missedCount: 3, dueInDays: -0.5 } },
+  { id: "aoi", name: "森田葵", daysAgo: 4.1, place: conference, hook: "Talk on type for tiny screens", pronunciation: "Morita Aoi", folderIds: ["lisbonConf"], quiz: { streak: 1, missedCount: 2, dueInDays: 1 } },
+  { id: "kofi", name: "Kofi Mensah", daysAgo: 4.2, place: conference, hook: "Coffee-free Kofi, drinks rooibos", company: "Harbour Labs", folderIds: ["lisbonConf"], quiz: { streak: 1, missedCount: 0, dueInDays: 1 } },
+  { id: "lucja", name: "Łucja Nowak", daysAgo: 8, place: street, hook: "Two greyhounds", pronunciation: "WOOTS-ya", note: "Second floor, blue door. Lent me the ladder.", folderIds: ["neighbourhood"], quiz: { streak: 4, missedCount: 1, dueInDays: 18 } },
+  { id: "sam", name: "Sam Okafor", daysAgo: 12, place: street, hook: "Runs the Thursday chess night", folderIds: ["neighbourhood"], quiz: { streak: 4, missedCount: 0, dueInDays: 12 } },
   { id: "ines", name: "Inés Roldán", daysAgo: 19, place: gym, hook: "Chalk bag shaped like a fox", folderIds: ["climbing"], quiz: { streak: 3, missedCount: 0, dueInDays: 4 } },
   { id: "soren", name: "Søren Lund", daysAgo: 26, place: gym, hook: "Soaring Søren, tallest at the wall", folderIds: ["climbing"], quiz: { streak: 5, missedCount: 0, dueInDays: 40 } },
   { id: "orla", name: "Orla O’Dwyer", daysAgo: 41, place: porto, hook: "Sketching the bridge in red ink", quiz: { streak: 2, missedCount: 2, dueInDays: -2 } },
