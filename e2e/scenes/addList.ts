@@ -25,6 +25,14 @@ async function openPreview(page: Page) {
 
 export const scenes: Scene[] = [
   { name: "add-list", run: openAddList },
+  {
+    name: "add-list-too-many-lines",
+    async run(page) {
+      await openAddList(page)
+      await typeInto(page, "Names", "Ana Costa\n".repeat(1001))
+      await press(page, "Preview")
+    },
+  },
   { name: "add-list-preview", run: openPreview },
   {
     name: "add-list-saved",

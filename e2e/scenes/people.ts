@@ -12,6 +12,43 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "people-similar-names",
+    async run(page) {
+      await loadSamples(page)
+      await typeInto(page, "Search", "Katherine")
+      await page.getByText("Similar names").waitFor()
+    },
+  },
+  {
+    name: "capture-draft-offer",
+    async run(page) {
+      await press(page, "Add someone")
+      await typeInto(page, "Name", "Marguerite")
+      await page.getByRole("button", { name: "Close" }).click({ position: { x: 10, y: 10 } })
+      await page.getByRole("dialog").waitFor({ state: "detached" })
+      await press(page, "Add someone")
+      await page.getByText("Not saved yet: Marguerite").waitFor()
+    },
+  },
+  {
+    name: "capture-locating",
+    async run(page) {
+      await waitForApp(page)
+      await page.evaluate(() => void (window.namepeg.services.location.permission.answer = "none"))
+      await press(page, "Add someone")
+      await press(page, "Edit place: Locating…")
+    },
+  },
+  {
+    name: "capture-no-location",
+    async run(page) {
+      await waitForApp(page)
+      await page.evaluate(() => void (window.namepeg.services.location.position = null))
+      await press(page, "Add someone")
+      await press(page, "Edit place: No location")
+    },
+  },
+  {
     name: "capture",
     async run(page) {
       await loadSamples(page)
