@@ -21,7 +21,14 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets()
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 8} bottomOffset={insets.bottom} />
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + 8}
+      bottomOffset={insets.bottom}
+      keyboardOffset={0}
+    />
+  )
 }
 
 /** Follows the current screen's controls, and is hidden while a later sheet or dialog is open. */
