@@ -12,8 +12,8 @@ import notifee, {
   type TimestampTrigger,
 } from "@notifee/react-native"
 import AsyncStorage from "@react-native-async-storage/async-storage"
-import { isEqual } from "es-toolkit/predicate"
-import { escape } from "es-toolkit/string"
+import { isEqual } from "es-toolkit/predicate/isEqual"
+import { escape } from "es-toolkit/string/escape"
 import { Platform } from "react-native"
 
 import type {

@@ -1,4 +1,4 @@
-import { withTimeout } from "es-toolkit/promise"
+import { withTimeout } from "es-toolkit/promise/withTimeout"
 import { File } from "expo-file-system"
 import { printToFileAsync } from "expo-print"
 

@@ -1,4 +1,4 @@
-import { debounce } from "es-toolkit/function"
+import { debounce } from "es-toolkit/function/debounce"
 import { useEffect } from "react"
 
 import { i18n } from "@/lib/i18n"

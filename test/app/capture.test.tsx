@@ -121,6 +121,19 @@ describe("saving", () => {
   })
 })
 
+test("after Save & add next, Return also opens the next person", async () => {
+  await renderApp()
+  await press("Add someone")
+  await typeInto("Name", "Ana")
+  await press("Save & add next")
+  await typeInto("Name", "Ben")
+  await fireEvent(screen.getByLabelText("Name"), "submitEditing")
+  await advanceTime()
+
+  expect(screen.getByText("Saved Ben")).toBeOnTheScreen()
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("")
+})
+
 describe("namesakes", () => {
   test("acceptance 4: a repeated name warns, and Save anyway creates the second person", async () => {
     const services = await renderWithSam()

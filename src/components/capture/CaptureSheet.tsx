@@ -33,6 +33,8 @@ export function CaptureSheet({ name = "", folderId, startsListening = false }: C
     startSession(services, { name, folderIds: folderId ? [folderId] : [] })
   )
   const [isSaved, setIsSaved] = useState(false)
+  // After "Save & add next", Return continues the series instead of ending it.
+  const [isAddingSeries, setIsAddingSeries] = useState(false)
   const form = useForm({
     resolver: yupResolver(captureSchema),
     defaultValues: session.initialValues,
@@ -56,6 +58,7 @@ export function CaptureSheet({ name = "", folderId, startsListening = false }: C
   })
 
   function startNextPerson({ placeLabel, folderIds }: CaptureValues) {
+    setIsAddingSeries(true)
     switchSession(
       isExpired()
         ? startSession(services, { folderIds })
@@ -97,7 +100,7 @@ export function CaptureSheet({ name = "", folderId, startsListening = false }: C
           <CaptureFields
             detection={session.detection}
             startsListening={startsListening}
-            onSubmit={() => submit(false)}
+            onSubmit={() => submit(isAddingSeries)}
           />
         </FormProvider>
       )}

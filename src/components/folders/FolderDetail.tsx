@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import { partition } from "es-toolkit/array"
+import { partition } from "es-toolkit/array/partition"
 import Ellipsis from "lucide-react-native/icons/ellipsis"
 import FileText from "lucide-react-native/icons/file-text"
 import FolderOpen from "lucide-react-native/icons/folder-open"

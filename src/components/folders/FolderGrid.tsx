@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit/math"
+import { clamp } from "es-toolkit/math/clamp"
 import Plus from "lucide-react-native/icons/plus"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"

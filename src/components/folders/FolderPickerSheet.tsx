@@ -1,4 +1,4 @@
-import { xor } from "es-toolkit/array"
+import { xor } from "es-toolkit/array/xor"
 import FolderIcon from "lucide-react-native/icons/folder"
 import Plus from "lucide-react-native/icons/plus"
 import { useState } from "react"

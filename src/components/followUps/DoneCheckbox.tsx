@@ -1,4 +1,4 @@
-import { delay } from "es-toolkit/promise"
+import { delay } from "es-toolkit/promise/delay"
 import Check from "lucide-react-native/icons/check"
 import { useState } from "react"
 import { Pressable, View } from "react-native"

@@ -53,7 +53,7 @@ export function PersonRow({
       )}
       <View className="flex-1">
         <View className="flex-row gap-2">
-          <Text variant="name" className="flex-1" numberOfLines={2}>
+          <Text variant="name" className="min-w-0 flex-1" numberOfLines={2}>
             {person.name}
           </Text>
           <Text variant="caption">{timeText}</Text>

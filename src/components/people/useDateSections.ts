@@ -1,5 +1,5 @@
 import dayjs from "dayjs"
-import { upperFirst } from "es-toolkit/string"
+import { upperFirst } from "es-toolkit/string/upperFirst"
 import { useMemo } from "react"
 import { useTranslation } from "react-i18next"
 

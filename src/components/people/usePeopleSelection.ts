@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native"
-import { xor } from "es-toolkit/array"
+import { xor } from "es-toolkit/array/xor"
 import { useState } from "react"
 
 import { useBackButton } from "@/hooks/useBackButton"

@@ -1,4 +1,4 @@
-import { range } from "es-toolkit/math"
+import { range } from "es-toolkit/math/range"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"

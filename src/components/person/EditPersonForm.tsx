@@ -1,5 +1,5 @@
 import { yupResolver } from "@hookform/resolvers/yup"
-import { pick } from "es-toolkit/object"
+import { pick } from "es-toolkit/object/pick"
 import { Controller, FormProvider, useForm, useFormState } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"

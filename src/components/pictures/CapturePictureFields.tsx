@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit/predicate"
+import { isEqual } from "es-toolkit/predicate/isEqual"
 import Pencil from "lucide-react-native/icons/pencil"
 import Plus from "lucide-react-native/icons/plus"
 import Trash from "lucide-react-native/icons/trash"

@@ -1,5 +1,5 @@
 import { yupResolver } from "@hookform/resolvers/yup"
-import { isEqual } from "es-toolkit/predicate"
+import { isEqual } from "es-toolkit/predicate/isEqual"
 import { useState } from "react"
 import { Controller, FormProvider, useForm, useFormState } from "react-hook-form"
 import { useTranslation } from "react-i18next"

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import { range } from "es-toolkit/math"
+import { range } from "es-toolkit/math/range"
 import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"

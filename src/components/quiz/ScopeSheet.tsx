@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit/predicate"
+import { isEqual } from "es-toolkit/predicate/isEqual"
 import Clock from "lucide-react-native/icons/clock"
 import Folder from "lucide-react-native/icons/folder"
 import MapPin from "lucide-react-native/icons/map-pin"

@@ -1,4 +1,4 @@
-import { withTimeout } from "es-toolkit/promise"
+import { withTimeout } from "es-toolkit/promise/withTimeout"
 import type Svg from "react-native-svg"
 
 export const EXPORT_TIMEOUT_MS = 5000

@@ -1,5 +1,6 @@
 import dayjs from "dayjs"
-import { chunk, partition } from "es-toolkit/array"
+import { chunk } from "es-toolkit/array/chunk"
+import { partition } from "es-toolkit/array/partition"
 
 import { readRecords } from "@/lib/records/access"
 import { TABLE_NAMES } from "@/lib/records/tables"

@@ -1,4 +1,4 @@
-import { isPlainObject } from "es-toolkit/predicate"
+import { isPlainObject } from "es-toolkit/predicate/isPlainObject"
 import { ValidationError, type AnyObjectSchema, type Schema } from "yup"
 
 import { encounterSchema } from "@/lib/encounters/schema"

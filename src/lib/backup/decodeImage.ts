@@ -1,4 +1,4 @@
-import { isPlainObject } from "es-toolkit/predicate"
+import { isPlainObject } from "es-toolkit/predicate/isPlainObject"
 
 import { InvalidBackupError } from "./errors"
 import { BYTES_PER_MB, LIMITS } from "./format"

@@ -1,5 +1,5 @@
-import { sumBy } from "es-toolkit/math"
-import { delay } from "es-toolkit/promise"
+import { sumBy } from "es-toolkit/math/sumBy"
+import { delay } from "es-toolkit/promise/delay"
 
 import { i18n } from "@/lib/i18n"
 import type { RecordLists, RecordTypes, TableName } from "@/lib/records/types"

@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit/array"
+import { uniq } from "es-toolkit/array/uniq"
 
 import { getFolderNameKey } from "@/lib/folders/schema"
 import { getRecordKey } from "@/lib/records/tables"

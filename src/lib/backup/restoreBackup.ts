@@ -1,4 +1,4 @@
-import { difference } from "es-toolkit/array"
+import { difference } from "es-toolkit/array/difference"
 
 import { removeUnusedImages } from "@/lib/images/removeUnusedImages"
 import { finalizeDeletion } from "@/lib/people/deletePeople"

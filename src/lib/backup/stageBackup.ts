@@ -1,4 +1,5 @@
-import { union, uniq } from "es-toolkit/array"
+import { union } from "es-toolkit/array/union"
+import { uniq } from "es-toolkit/array/uniq"
 
 import { removeUnusedImages } from "@/lib/images/removeUnusedImages"
 import type { Person, RecordLists, ReminderPlan } from "@/lib/records/types"

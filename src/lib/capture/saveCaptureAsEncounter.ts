@@ -1,4 +1,4 @@
-import { union } from "es-toolkit/array"
+import { union } from "es-toolkit/array/union"
 
 import { putEncounter } from "@/lib/encounters/actions"
 import { removeUnusedImages } from "@/lib/images/removeUnusedImages"

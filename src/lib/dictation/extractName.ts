@@ -1,4 +1,4 @@
-import { escapeRegExp } from "es-toolkit/string"
+import { escapeRegExp } from "es-toolkit/string/escapeRegExp"
 
 import type { Language } from "@/lib/i18n"
 

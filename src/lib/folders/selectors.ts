@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit/array"
+import { sortBy } from "es-toolkit/array/sortBy"
 import memoizeOne from "memoize-one"
 
 import type { PersonEntry } from "@/lib/people/entries"

@@ -1,5 +1,6 @@
 import dayjs from "dayjs"
-import { groupBy, sortBy } from "es-toolkit/array"
+import { groupBy } from "es-toolkit/array/groupBy"
+import { sortBy } from "es-toolkit/array/sortBy"
 import memoizeOne from "memoize-one"
 
 import type { FollowUp, Person, Records } from "@/lib/records/types"

@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit/math"
+import { clamp } from "es-toolkit/math/clamp"
 
 import type { Coordinates } from "@/services/locationProvider"
 import type { MapCamera } from "@/services/mapProvider"

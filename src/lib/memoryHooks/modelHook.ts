@@ -1,5 +1,5 @@
-import { withTimeout } from "es-toolkit/promise"
-import { escapeRegExp } from "es-toolkit/string"
+import { withTimeout } from "es-toolkit/promise/withTimeout"
+import { escapeRegExp } from "es-toolkit/string/escapeRegExp"
 
 import type { Language } from "@/lib/i18n"
 import { MAX_HOOK_LENGTH } from "@/lib/people/schema"

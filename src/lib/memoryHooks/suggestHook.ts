@@ -1,4 +1,5 @@
-import { minBy, shuffle } from "es-toolkit/array"
+import { minBy } from "es-toolkit/array/minBy"
+import { shuffle } from "es-toolkit/array/shuffle"
 
 import type { Language } from "@/lib/i18n"
 import { normalizeText } from "@/lib/text/normalizeText"

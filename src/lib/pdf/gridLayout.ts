@@ -1,4 +1,4 @@
-import { chunk } from "es-toolkit/array"
+import { chunk } from "es-toolkit/array/chunk"
 
 import { buildPictureHtml, buildTextHtml, type Layout, type PrintedPerson } from "./documentHtml"
 import { CONTENT_WIDTH_PX, estimateTextHeight, type Row } from "./pagination"

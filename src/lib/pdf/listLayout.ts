@@ -1,4 +1,4 @@
-import { escape } from "es-toolkit/string"
+import { escape } from "es-toolkit/string/escape"
 
 import { i18n } from "@/lib/i18n"
 

@@ -1,5 +1,5 @@
 import dayjs from "dayjs"
-import { sortBy } from "es-toolkit/array"
+import { sortBy } from "es-toolkit/array/sortBy"
 
 import { shareFile } from "@/lib/backup/shareFile"
 import type { TaskOptions } from "@/lib/backup/task"

@@ -1,4 +1,4 @@
-import { groupBy } from "es-toolkit/array"
+import { groupBy } from "es-toolkit/array/groupBy"
 import memoizeOne from "memoize-one"
 
 import type { Encounter, Folder, Person, Place, Records } from "@/lib/records/types"

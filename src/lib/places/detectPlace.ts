@@ -1,4 +1,4 @@
-import { withTimeout } from "es-toolkit/promise"
+import { withTimeout } from "es-toolkit/promise/withTimeout"
 import { createStore, type StoreApi } from "zustand"
 
 import type { Services } from "@/services"

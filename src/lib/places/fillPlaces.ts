@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit/predicate"
+import { isEqual } from "es-toolkit/predicate/isEqual"
 
 import { writeRecords } from "@/lib/records/access"
 import type { Services } from "@/services"

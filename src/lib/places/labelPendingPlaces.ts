@@ -1,4 +1,4 @@
-import { groupBy } from "es-toolkit/array"
+import { groupBy } from "es-toolkit/array/groupBy"
 import pLimit from "p-limit"
 
 import { readRecords } from "@/lib/records/access"

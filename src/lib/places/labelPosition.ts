@@ -1,5 +1,5 @@
-import { minBy } from "es-toolkit/array"
-import { withTimeout } from "es-toolkit/promise"
+import { minBy } from "es-toolkit/array/minBy"
+import { withTimeout } from "es-toolkit/promise/withTimeout"
 
 import { readRecords } from "@/lib/records/access"
 import { truncateCodePoints } from "@/lib/text/characters"

@@ -1,4 +1,4 @@
-import { withTimeout } from "es-toolkit/promise"
+import { withTimeout } from "es-toolkit/promise/withTimeout"
 import { create } from "zustand"
 
 import type { PersonEntry } from "@/lib/people/entries"

@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit/predicate"
+import { isEqual } from "es-toolkit/predicate/isEqual"
 
 import { requirePerson } from "@/lib/people/updatePerson"
 import { writeRecords } from "@/lib/records/access"

@@ -1,4 +1,5 @@
-import { uniq, windowed } from "es-toolkit/array"
+import { uniq } from "es-toolkit/array/uniq"
+import { windowed } from "es-toolkit/array/windowed"
 
 import { normalizeText } from "@/lib/text/normalizeText"
 

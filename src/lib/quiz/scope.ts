@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit/array"
+import { uniq } from "es-toolkit/array/uniq"
 import memoizeOne from "memoize-one"
 
 import { selectEntries, type PersonEntry } from "@/lib/people/entries"

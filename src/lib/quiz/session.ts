@@ -1,4 +1,4 @@
-import { shuffle } from "es-toolkit/array"
+import { shuffle } from "es-toolkit/array/shuffle"
 
 import type { QuizResult, Records } from "@/lib/records/types"
 

@@ -1,5 +1,7 @@
 import dayjs from "dayjs"
-import { maxBy, sortBy, uniqBy } from "es-toolkit/array"
+import { maxBy } from "es-toolkit/array/maxBy"
+import { sortBy } from "es-toolkit/array/sortBy"
+import { uniqBy } from "es-toolkit/array/uniqBy"
 
 import type { FollowUp, QuizStat, Records, ReminderMode, ReminderPlan } from "@/lib/records/types"
 import { HOUR_MS, MINUTE_MS } from "@/lib/time/durations"

@@ -1,4 +1,4 @@
-import { deburr } from "es-toolkit/string"
+import { deburr } from "es-toolkit/string/deburr"
 
 const NON_ASCII_PATTERN = /[^ -~]/
 /** Only in these scripts is a mark an accent. In Devanagari or kana it makes another letter. */

@@ -1,4 +1,4 @@
-import { maxBy } from "es-toolkit/array"
+import { maxBy } from "es-toolkit/array/maxBy"
 
 import { indexRecords, type RecordReader } from "@/lib/records/RecordReader"
 import { getHue } from "@/lib/theme/hues"
