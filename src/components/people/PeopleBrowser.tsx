@@ -48,10 +48,9 @@ export function PeopleBrowser() {
   const services = useServices()
   const isComplete = useRecordStore(state => state.isComplete)
   const [typedQuery, setTypedQuery] = useState("")
-  const [chosenView, setChosenView] = useState<(typeof VIEWS)[number]>("all")
-  // The controls update first, and the content follows when the thread is free.
+  const [view, setView] = useState<(typeof VIEWS)[number]>("all")
+  // The field updates first, and the content follows when the thread is free.
   const query = useDeferredValue(typedQuery)
-  const view = useDeferredValue(chosenView)
   const { entries, matches } = useSearch(query)
   const selection = usePeopleSelection(entries)
   const isSelecting = selection.selectedIds !== null
@@ -60,19 +59,17 @@ export function PeopleBrowser() {
   useOnForeground(() => refreshUserPosition(services))
 
   function startSelecting() {
-    setChosenView("all")
+    setView("all")
     selection.start()
   }
 
   function renderGroupedView() {
     if (!isComplete) return <LoadingState />
     if (view === "folders") {
-      return <FoldersView matches={matches} query={query} onShowAll={() => setChosenView("all")} />
+      return <FoldersView matches={matches} query={query} onShowAll={() => setView("all")} />
     }
     if (view === "places") return <PlacesView matches={matches} query={query} />
-    return (
-      <PeopleMapView matches={matches} query={query} onShowPlaces={() => setChosenView("places")} />
-    )
+    return <PeopleMapView matches={matches} query={query} onShowPlaces={() => setView("places")} />
   }
 
   return (
@@ -95,10 +92,10 @@ export function PeopleBrowser() {
           <SegmentedControl
             label={t("browse.viewSwitch")}
             options={VIEWS.map(value => ({ value, label: t(`browse.views.${value}`) }))}
-            value={chosenView}
+            value={view}
             onChange={nextView => {
               if (nextView !== "all") selection.stop()
-              setChosenView(nextView)
+              setView(nextView)
             }}
           />
         </View>
