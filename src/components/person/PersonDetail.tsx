@@ -81,7 +81,7 @@ export function PersonDetail({ entry, onClose }: PersonDetailProps) {
           <SaveToContactsTile person={person} />
         </View>
         <PersonNotes person={person} />
-{showsSections && <PersonSections entry={entry} onEdit={openEditor} />}
+        {showsSections && <PersonSections entry={entry} onEdit={openEditor} />}
       </ScreenScrollView>
     </>
   )

@@ -27,36 +27,36 @@ export function PersonSections({ entry, onEdit }: PersonSectionsProps) {
 
   return (
     <>
-        <PersonPlaceCard entry={entry} />
-        <ListSection>
-          <PersonFollowUpRows personId={personId} />
-          <PersonReminderRow personId={personId} />
-          <ListRow
-            icon={Cake}
-            hue="pink"
-            label={t("fields.birthday")}
-            value={
-              birthdayMonth && birthdayDay
-                ? formatBirthday(birthdayMonth, birthdayDay)
-                : t("common.add")
-            }
-            onPress={() => onEdit("birthdayDay")}
+      <PersonPlaceCard entry={entry} />
+      <ListSection>
+        <PersonFollowUpRows personId={personId} />
+        <PersonReminderRow personId={personId} />
+        <ListRow
+          icon={Cake}
+          hue="pink"
+          label={t("fields.birthday")}
+          value={
+            birthdayMonth && birthdayDay
+              ? formatBirthday(birthdayMonth, birthdayDay)
+              : t("common.add")
+          }
+          onPress={() => onEdit("birthdayDay")}
+        />
+      </ListSection>
+      <PersonPictures person={person} />
+      <View className="flex-row flex-wrap gap-x-2">
+        <AddPictureChips person={person} />
+        {!person.note && (
+          <Chip
+            icon={StickyNote}
+            trailingIcon={Plus}
+            label={t("fields.note")}
+            accessibilityLabel={t("person.addNote")}
+            onPress={() => onEdit("note")}
           />
-        </ListSection>
-        <PersonPictures person={person} />
-        <View className="flex-row flex-wrap gap-x-2">
-          <AddPictureChips person={person} />
-          {!person.note && (
-            <Chip
-              icon={StickyNote}
-              trailingIcon={Plus}
-              label={t("fields.note")}
-              accessibilityLabel={t("person.addNote")}
-              onPress={() => onEdit("note")}
-            />
-          )}
-        </View>
-        <MeetingTimeline entry={entry} />
+        )}
+      </View>
+      <MeetingTimeline entry={entry} />
     </>
   )
 }
