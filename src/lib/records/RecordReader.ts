@@ -33,12 +33,12 @@ export class RecordReader {
     return row?.rowCount ?? 0
   }
 
-  async getAll(): Promise<Records> {
+  /** `peopleOrder` is a constant ORDER BY clause. */
+  async getAll(peopleOrder = ""): Promise<Records> {
     return {
       places: indexRecords("places", await this.list("places")),
       folders: indexRecords("folders", await this.list("folders")),
-      // Sorting an almost sorted list, as the screens do after each change, takes linear time.
-      people: indexRecords("people", await this.list("people", "ORDER BY metAt DESC, rowid")),
+      people: indexRecords("people", await this.list("people", peopleOrder)),
       reminderPlans: indexRecords("reminderPlans", await this.list("reminderPlans")),
       quizStats: indexRecords("quizStats", await this.list("quizStats")),
       followUps: indexRecords("followUps", await this.list("followUps")),

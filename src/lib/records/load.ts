@@ -34,6 +34,8 @@ export function loadFirstPage(services: Services) {
 
 export function loadAllRecords(services: Services) {
   return readRecords(services, async reader => {
-    useRecordStore.setState({ ...(await reader.getAll()), isComplete: true })
+    // Sorting an almost sorted list, as the screens do after each change, takes linear time.
+    const records = await reader.getAll("ORDER BY metAt DESC, rowid")
+    useRecordStore.setState({ ...records, isComplete: true })
   })
 }
