@@ -17,13 +17,15 @@ const controlsPromise = createDevServices().then(services => {
   return window.namepeg
 })
 
+// The browser tests use `window.namepeg` instead, and their screenshots show only the app.
+const showsControlPanel = new URLSearchParams(location.search).get("controls") !== "hidden"
+
 function Preview() {
   const controls = use(controlsPromise)
   return (
     <View className="flex-1">
       <App services={controls.services} />
-      {/* Automated browsers use `window.namepeg`, and their screenshots show only the app. */}
-      {!navigator.webdriver && <ControlPanel controls={controls} />}
+      {showsControlPanel && <ControlPanel controls={controls} />}
     </View>
   )
 }

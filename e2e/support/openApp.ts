@@ -76,7 +76,7 @@ export async function withApp<Result>(
   const violations = await recordViolations(context)
   try {
     const page = await context.newPage()
-    await page.goto(server.url)
+    await page.goto(`${server.url}/?controls=hidden`)
     await page.locator("#root > *").first().waitFor({ state: "attached" })
     return await action(page)
   } finally {
