@@ -32,7 +32,7 @@ test("a photo survives a reload of the preview", () =>
     await loadSamples(page)
     await openPerson(page, "Dana Whitfield")
     await press(page, "Add a photo")
-    await press(page, "Take a photo", "menuitem")
+    await press(page, "Take photo", "menuitem")
     await press(page, "Take photo")
     await press(page, "Use photo")
     await page.getByRole("button", { name: "View photo" }).waitFor()

@@ -25,7 +25,7 @@ async function openSamplePerson(page: Page, name = "Dana Whitfield") {
 
 async function openCamera(page: Page) {
   await press(page, "Add a photo")
-  await press(page, "Take a photo", "menuitem")
+  await press(page, "Take photo", "menuitem")
 }
 
 async function addPhoto(page: Page) {

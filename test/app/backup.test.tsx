@@ -219,7 +219,7 @@ describe("exporting a PDF", () => {
     services.pdfRenderer.isFailing = true
     await pressSettingsRow("Export PDF")
     services.pdfRenderer.isFailing = false
-    await press("Try again")
+    await press("Retry")
     expect(services.pdfRenderer.sharedRequests).toHaveLength(1)
   })
 

@@ -117,7 +117,7 @@ describe("dictation", () => {
     const { speechRecognizer } = await startDictation({ transcript: "" })
     await advanceTime(UTTERANCE_DURATION_MS)
     speechRecognizer.transcript = "Her name is Inés"
-    await press("Try again")
+    await press("Retry")
     await advanceTime(UTTERANCE_DURATION_MS)
 
     expect(getNameField()).toHaveDisplayValue("Inés")

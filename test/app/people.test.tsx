@@ -189,7 +189,7 @@ describe("a database that cannot be opened", () => {
     await renderApp(services)
     expect(screen.getByText("Your notebook can’t be opened")).toBeOnTheScreen()
     services.database.shouldFail = () => false
-    await press("Try again")
+    await press("Retry")
 
     expect(screen.getByText("Dana")).toBeOnTheScreen()
   })
@@ -213,7 +213,7 @@ test("a rendering error shows a screen from which the app recovers", async () =>
   await renderApp(services)
   expect(screen.getByText("Something went wrong")).toBeOnTheScreen()
   getUri.mockRestore()
-  await press("Try again")
+  await press("Retry")
 
   expect(screen.getByText("Dana")).toBeOnTheScreen()
 })

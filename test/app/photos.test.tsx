@@ -17,7 +17,7 @@ const PERSON_WITH_PHOTO = { name: "Dana", photoUri: "old.jpg" }
 
 async function openCamera(buttonName = "Add a photo") {
   await press(buttonName)
-  await press("Take a photo", "menuitem")
+  await press("Take photo", "menuitem")
 }
 
 async function chooseFromLibrary(buttonName = "Add a photo") {
@@ -108,7 +108,7 @@ describe("camera", () => {
     services.camera.failure = "start"
     await openCamera()
     services.camera.failure = "none"
-    await press("Try again")
+    await press("Retry")
 
     expect(screen.getByRole("button", { name: "Take photo" })).toBeEnabled()
   })

@@ -125,7 +125,7 @@ describe("Buy", () => {
     expect(screen.getByText(/store isn’t available/)).toBeOnTheScreen()
 
     services.billing.isAvailable = true
-    await press("Try again")
+    await press("Retry")
 
     expect(screen.getByRole("button", { name: BUY_LABEL })).toBeEnabled()
   })

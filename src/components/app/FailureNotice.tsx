@@ -24,7 +24,7 @@ export function FailureNotice({ kind, onRetry }: FailureNoticeProps) {
         title={t(`failures.${kind}.title`)}
         message={t(`failures.${kind}.message`)}
       >
-        <Button variant="raised" label={t("common.tryAgain")} onPress={onRetry} />
+        <Button variant="raised" label={t("common.retry")} onPress={onRetry} />
       </EmptyState>
     </Screen>
   )

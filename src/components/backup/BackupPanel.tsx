@@ -61,7 +61,7 @@ export function BackupPanel() {
       return <TaskProgress label={t("backup.progress")} fraction={progress} onCancel={cancelTask} />
     }
     if (status !== "shared") {
-      const label = t(status === "failure" ? "common.tryAgain" : "backup.start")
+      const label = t(status === "failure" ? "common.retry" : "backup.start")
       return <Button variant="raised" label={label} onPress={startBackup} />
     }
     return (

@@ -55,7 +55,7 @@ export function RestorePreview({ backup, isApplying, onApply }: RestorePreviewPr
     const listedPeople = people.slice(0, LISTED_NAME_COUNT)
     const names = listedPeople.map(person => person.name).join(", ")
     const count = people.length - listedPeople.length
-    return count > 0 ? t("restore.moreNames", { names, count }) : names
+    return count > 0 ? t("common.namesAndOthers", { names, count }) : names
   }
 
   function confirmReplace() {

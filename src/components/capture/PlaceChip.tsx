@@ -38,7 +38,7 @@ export function PlaceChip({
   return (
     <Chip
       label={label}
-      accessibilityLabel={t("capture.editPlace", { label })}
+      accessibilityLabel={t("places.editNamed", { label })}
       hue={isKnown ? "teal" : undefined}
       icon={isKnown ? MapPin : unknownIcon}
       trailingIcon={hasPencil ? Pencil : undefined}

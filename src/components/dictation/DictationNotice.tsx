@@ -18,7 +18,7 @@ export function DictationNotice({ problem, onRetry, onDismiss }: DictationNotice
   const { t } = useTranslation()
   const { host } = useServices()
   const message = t(`dictation.problems.${problem}`)
-  const retryAction = { label: t("common.tryAgain"), onPress: onRetry }
+  const retryAction = { label: t("common.retry"), onPress: onRetry }
   const actions = {
     unavailable: undefined,
     denied: { label: t("common.openSettings"), onPress: () => host.openSettings() },

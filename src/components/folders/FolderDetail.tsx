@@ -63,7 +63,7 @@ export function FolderDetail({ folder }: { folder: Folder }) {
           hue: "teal",
           onPress: memberSelection.start,
         },
-        { label: t("folders.exportPdf"), icon: FileText, hue: "green", onPress: exportPdf }
+        { label: t("pdf.export"), icon: FileText, hue: "green", onPress: exportPdf }
       )
     }
     const rename = () => openFolderNameSheet({ folder })

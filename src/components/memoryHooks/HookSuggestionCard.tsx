@@ -89,7 +89,7 @@ export function HookSuggestionCard({
         <Button
           {...buttonProps}
           icon={RefreshCw}
-          label={t("common.retry")}
+          label={t("memoryHooks.retry")}
           isLoading={isPending}
           onPress={onRetry}
         />

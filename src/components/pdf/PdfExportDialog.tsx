@@ -49,7 +49,7 @@ export function PdfExportDialog({ services, options }: PdfExportDialogProps) {
           <>
             <Button
               variant="raised"
-              label={t("common.tryAgain")}
+              label={t("common.retry")}
               onPress={() => {
                 setHasFailed(false)
                 startExport()

@@ -24,7 +24,7 @@ export function CameraProblem({ problem, review, onRetry }: CameraProblemProps) 
     >
       <Button
         variant="raised"
-        label={t(isDenied ? "common.openSettings" : "common.tryAgain")}
+        label={t(isDenied ? "common.openSettings" : "common.retry")}
         onPress={isDenied ? () => host.openSettings() : onRetry}
       />
       <Button

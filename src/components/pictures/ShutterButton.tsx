@@ -12,7 +12,7 @@ export function ShutterButton({ isBusy, disabled, onPress }: ShutterButtonProps)
   return (
     <Pressable
       role="button"
-      aria-label={t("camera.shutter")}
+      aria-label={t("pictures.takePhoto")}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       className={mergeClasses(

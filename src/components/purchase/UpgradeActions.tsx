@@ -33,7 +33,7 @@ export function UpgradeActions() {
     <View className="gap-2 px-4 pb-2 pt-2">
       {shownOutcome && <OutcomeBanner outcome={shownOutcome} />}
       {price.status === "unavailable" ? (
-        <Button variant="raised" label={t("common.tryAgain")} onPress={retryPrice} />
+        <Button variant="raised" label={t("common.retry")} onPress={retryPrice} />
       ) : (
         // Enabled while a purchase is pending, because the App Store never reports a declined one.
         <Button

@@ -10,14 +10,14 @@ import { useRecordStore } from "@/lib/records/store"
 /** When the next card is due. Empty while one already is. */
 export function NextDueTime() {
   const { t } = useTranslation()
-  const { formatDayAndTime } = useDateFormat()
+  const { formatMidSentenceDayAndTime } = useDateFormat()
   const now = useNow()
   const dueCount = useDueCount()
   const nextDueAt = useRecordStore(records => findNextDueAt(records, now))
   if (dueCount > 0 || nextDueAt === null) return null
   return (
     <Text className="text-center text-muted-foreground">
-      {t("quiz.nothingDue.nextDue", { time: formatDayAndTime(nextDueAt) })}
+      {t("quiz.nothingDue.nextDue", { time: formatMidSentenceDayAndTime(nextDueAt) })}
     </Text>
   )
 }

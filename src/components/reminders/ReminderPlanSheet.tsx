@@ -22,7 +22,7 @@ export function ReminderPlanSheet({ personId }: { personId: string }) {
   const { t } = useTranslation()
   const services = useServices()
   const { close } = useOverlay()
-  const { formatDayAndTime } = useDateFormat()
+  const { formatMidSentenceDayAndTime } = useDateFormat()
   const { plan, nextTime } = useReminderPlan(personId)
   const isPrivate = useSettingsStore(settings => settings.hideOnLockScreen)
 
@@ -45,10 +45,10 @@ export function ReminderPlanSheet({ personId }: { personId: string }) {
               <Text variant="label">
                 {nextTime === null
                   ? t("reminders.noneLeft")
-                  : t("reminders.next", { time: formatDayAndTime(nextTime) })}
+                  : t("reminders.next", { time: formatMidSentenceDayAndTime(nextTime) })}
               </Text>
               <Text variant="caption">
-                {t("reminders.countedFrom", { time: formatDayAndTime(plan.startedAt) })}
+                {t("reminders.countedFrom", { time: formatMidSentenceDayAndTime(plan.startedAt) })}
               </Text>
             </View>
           </View>

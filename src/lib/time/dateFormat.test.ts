@@ -19,6 +19,14 @@ test.each([
   expect(format.formatRecentTime(+date)).toBe(expected)
 })
 
+test.each([
+  [new Date(2027, 0, 13, 7, 46), "today, 7:46"],
+  [new Date(2027, 0, 14, 7, 46), "tomorrow, 7:46"],
+  [new Date(2027, 0, 15, 7, 46), "Friday, 7:46"],
+])("a sentence shows %s as %s", (date, expected) => {
+  expect(format.formatMidSentenceDayAndTime(+date)).toBe(expected)
+})
+
 test("times follow a 12-hour system clock", () => {
   const { formatTime } = createDateFormat({
     t: i18n.t,

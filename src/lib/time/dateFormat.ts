@@ -36,11 +36,11 @@ export function createDateFormat({ t, language, now, uses24HourClock }: DateForm
       : formatFullDate(timestamp)
 
   /** "Today", "Yesterday", "Tomorrow", a weekday in the coming week, or the date. */
-  function formatDay(timestamp: number) {
+  function formatDay(timestamp: number, keyPrefix: "dates" | "dates.midSentence" = "dates") {
     const dayCount = countCalendarDays(now, timestamp)
-    if (dayCount === 0) return t("dates.today")
-    if (dayCount === -1) return t("dates.yesterday")
-    if (dayCount === 1) return t("dates.tomorrow")
+    if (dayCount === 0) return t(`${keyPrefix}.today`)
+    if (dayCount === -1) return t(`${keyPrefix}.yesterday`)
+    if (dayCount === 1) return t(`${keyPrefix}.tomorrow`)
     return dayCount > 1 && dayCount < 7 ? formatTimestamp(timestamp, "dddd") : formatDate(timestamp)
   }
 
@@ -51,6 +51,9 @@ export function createDateFormat({ t, language, now, uses24HourClock }: DateForm
     formatDay,
     /** "Today, 9:40" */
     formatDayAndTime: (timestamp: number) => `${formatDay(timestamp)}, ${formatTime(timestamp)}`,
+    /** "today, 9:40" */
+    formatMidSentenceDayAndTime: (timestamp: number) =>
+      `${formatDay(timestamp, "dates.midSentence")}, ${formatTime(timestamp)}`,
     /** A past time in a list row: "9:40" today, "Mon" in the last week, otherwise the date. */
     formatRecentTime(timestamp: number) {
       const daysAgo = countCalendarDays(timestamp, now)

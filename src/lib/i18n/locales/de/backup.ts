@@ -65,8 +65,6 @@ export const restore = {
     removed_one: "{{count}} Person wird entfernt",
     removed_other: "{{count}} Personen werden entfernt",
   },
-  moreNames_one: "{{names}} und {{count}} weitere Person",
-  moreNames_other: "{{names}} und {{count}} weitere",
   confirmReplace: {
     title: "Dein ganzes Notizbuch ersetzen?",
     foldersOnly:

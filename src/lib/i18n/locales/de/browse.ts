@@ -6,8 +6,6 @@ export const browse = {
   knownSummary_one: "{{count}} Person · {{knownCount}} gelernt",
   knownSummary_other: "{{count}} Personen · {{knownCount}} gelernt",
   knownProgress: "Gelernte Namen",
-  namesAndMore_one: "{{names}} und {{count}} weitere Person",
-  namesAndMore_other: "{{names}} und {{count}} weitere",
   matchCount_one: "{{count}} Treffer",
   matchCount_other: "{{count}} Treffer",
 }
@@ -45,7 +43,6 @@ export const folders = {
   namePlaceholder: "Reise, Klasse, Nachbarschaft",
   nameTaken: "Du hast schon einen Ordner mit diesem Namen",
   actions: "Weitere Aktionen für {{name}}",
-  exportPdf: "PDF exportieren",
   managerFooter: "Löschst du einen Ordner, bleiben die Personen erhalten.",
   noMatches: "Kein Treffer in Ordnern",
   showMatches_one: "{{count}} Treffer unter „Alle“ zeigen",

@@ -47,7 +47,6 @@ export const pictures = {
 
 export const camera = {
   title: "Foto",
-  shutter: "Foto aufnehmen",
   useFront: "Zur Frontkamera wechseln",
   useBack: "Zur Rückkamera wechseln",
   newPhoto: "Neues Foto",
@@ -100,6 +99,7 @@ export const memoryHooks = {
   replaces: "Ersetzt „{{hook}}“",
   editTitle: "Vorschlag anpassen",
   accept: "Übernehmen",
+  retry: "Nochmal",
   dismiss: "Vorschlag verwerfen",
   saved: "Eselsbrücke gespeichert",
 }

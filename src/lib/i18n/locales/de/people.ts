@@ -53,7 +53,6 @@ export const capture = {
   title: "Person hinzufügen",
   addByVoice: "Per Sprache hinzufügen",
   locating: "Ort wird gesucht…",
-  editPlace: "Ort ändern: {{label}}",
   more: "Mehr",
   less: "Weniger",
   saveAndAddNext: "Speichern & weiter",

@@ -65,8 +65,6 @@ export const restore = {
     removed_one: "{{count}} person will be removed",
     removed_other: "{{count}} people will be removed",
   },
-  moreNames_one: "{{names}} and {{count}} other",
-  moreNames_other: "{{names}} and {{count}} others",
   confirmReplace: {
     title: "Replace your whole notebook?",
     foldersOnly:

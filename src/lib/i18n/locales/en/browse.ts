@@ -6,8 +6,6 @@ export const browse = {
   knownSummary_one: "{{count}} person · {{knownCount}} known",
   knownSummary_other: "{{count}} people · {{knownCount}} known",
   knownProgress: "Names known",
-  namesAndMore_one: "{{names}} and {{count}} more",
-  namesAndMore_other: "{{names}} and {{count}} more",
   matchCount_one: "{{count}} match",
   matchCount_other: "{{count}} matches",
 } as const
@@ -45,7 +43,6 @@ export const folders = {
   namePlaceholder: "A trip, a class, your street",
   nameTaken: "You already have a folder with this name",
   actions: "More actions for {{name}}",
-  exportPdf: "Export PDF",
   managerFooter: "Deleting a folder keeps its people.",
   noMatches: "No match in any folder",
   showMatches_one: "Show {{count}} match in All",

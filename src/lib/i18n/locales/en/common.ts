@@ -20,12 +20,13 @@ export const common = {
   save: "Save",
   saveFailed: "That couldn’t be saved. Check your free storage and try again.",
   search: "Search",
-  tryAgain: "Try again",
   undo: "Undo",
   noLocation: "No location",
   pinnedLocation: "Pinned location",
   personCount_one: "{{count}} person",
   personCount_other: "{{count}} people",
+  namesAndOthers_one: "{{names}} and {{count}} other",
+  namesAndOthers_other: "{{names}} and {{count}} others",
   badgeGreeting: "HELLO",
   badgeIntroduction: "my name is",
 } as const
@@ -46,6 +47,7 @@ export const dates = {
   yesterday: "Yesterday",
   tomorrow: "Tomorrow",
   thisWeek: "This week",
+  midSentence: { today: "today", yesterday: "yesterday", tomorrow: "tomorrow" },
   /** Day.js format strings. */
   patterns: {
     dayMonth: "D MMM",

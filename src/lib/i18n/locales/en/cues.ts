@@ -36,7 +36,7 @@ export const pictures = {
   },
   addPortrait: "Add a photo of {{name}}",
   missingMessage: "Add a new one to help you put a name to the face.",
-  takePhoto: "Take a photo",
+  takePhoto: "Take photo",
   choosePhoto: "Choose from library",
   drawSketch: "Draw a new sketch",
   replace: "Replace",
@@ -46,7 +46,6 @@ export const pictures = {
 
 export const camera = {
   title: "Photo",
-  shutter: "Take photo",
   useFront: "Switch to the front camera",
   useBack: "Switch to the back camera",
   newPhoto: "New photo",
@@ -96,6 +95,7 @@ export const memoryHooks = {
   replaces: "Replaces “{{hook}}”",
   editTitle: "Make it your own",
   accept: "Accept",
+  retry: "Retry",
   dismiss: "Dismiss suggestion",
   saved: "Hook saved",
 } as const

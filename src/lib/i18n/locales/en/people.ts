@@ -1,5 +1,5 @@
 export const people = {
-  searchPlaceholder: "Name, place or anything you noted",
+  searchPlaceholder: "Name, place or any detail",
   similarNames: "Similar names",
   empty: {
     title: "Meet someone?\nTap to add them.",
@@ -53,7 +53,6 @@ export const capture = {
   title: "Add someone",
   addByVoice: "Add by voice",
   locating: "Locating…",
-  editPlace: "Edit place: {{label}}",
   more: "More",
   less: "Less",
   saveAndAddNext: "Save & add next",

@@ -19,10 +19,10 @@ export const purchase = {
   outcomes: {
     cancelled: "Cancelled. You haven’t been charged.",
     pending: "Your purchase is waiting for approval. Namepeg unlocks once it goes through.",
-    failed: "The purchase didn’t go through. Please try again.",
+    failed: "The purchase didn’t go through. Try again.",
     unavailable: "The store isn’t available. Check your connection and your store account.",
     notFound: "No purchase was found for this store account.",
-    restoreFailed: "Your purchase couldn’t be restored. Please try again.",
+    restoreFailed: "Your purchase couldn’t be restored. Try again.",
   },
   success: {
     title: "Unlimited people unlocked",
@@ -44,7 +44,7 @@ export const lock = {
   title: "Namepeg is locked",
   hidden: "Your people are hidden",
   message: "Use your face, fingerprint or device passcode to see your people.",
-  failed: "Your device couldn’t confirm that it’s you. Please try again.",
+  failed: "Your device couldn’t confirm that it’s you. Try again.",
   setting: "App lock",
   paused: "Paused until this device has a passcode",
   notChanged: "Your device couldn’t confirm that it’s you, so nothing changed.",
@@ -87,7 +87,7 @@ export const settings = {
     confirm: "Delete everything",
     deleting: "Deleting…",
     done: "All data deleted",
-    failed: "Not everything could be deleted. Please try again.",
+    failed: "Not everything could be deleted. Try again.",
   },
 } as const
 

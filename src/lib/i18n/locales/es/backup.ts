@@ -75,9 +75,6 @@ export const restore = {
     removed_many: "Se eliminarán {{count}} de personas",
     removed_other: "Se eliminarán {{count}} personas",
   },
-  moreNames_one: "{{names}} y {{count}} más",
-  moreNames_many: "{{names}} y {{count}} más",
-  moreNames_other: "{{names}} y {{count}} más",
   confirmReplace: {
     title: "¿Reemplazar toda tu libreta?",
     foldersOnly:

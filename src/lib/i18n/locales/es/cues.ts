@@ -46,7 +46,6 @@ export const pictures = {
 
 export const camera = {
   title: "Foto",
-  shutter: "Hacer la foto",
   useFront: "Cambiar a la cámara frontal",
   useBack: "Cambiar a la cámara trasera",
   newPhoto: "Foto nueva",
@@ -98,6 +97,7 @@ export const memoryHooks = {
   replaces: "Reemplaza a «{{hook}}»",
   editTitle: "Hazlo tuyo",
   accept: "Aceptar",
+  retry: "Repetir",
   dismiss: "Descartar la sugerencia",
   saved: "Truco guardado",
 }

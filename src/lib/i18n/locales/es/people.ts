@@ -55,7 +55,6 @@ export const capture = {
   title: "Añadir a alguien",
   addByVoice: "Añadir por voz",
   locating: "Buscando ubicación…",
-  editPlace: "Editar el lugar: {{label}}",
   more: "Más",
   less: "Menos",
   saveAndAddNext: "Guardar y seguir",

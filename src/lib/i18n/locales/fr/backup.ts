@@ -78,9 +78,6 @@ export const restore = {
     removed_many: "{{count}} de fiches seront supprimées",
     removed_other: "{{count}} fiches seront supprimées",
   },
-  moreNames_one: "{{names}} et {{count}} autre",
-  moreNames_many: "{{names}} et {{count}} d’autres",
-  moreNames_other: "{{names}} et {{count}} autres",
   confirmReplace: {
     title: "Remplacer tout votre carnet ?",
     foldersOnly:

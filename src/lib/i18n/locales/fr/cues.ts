@@ -47,7 +47,6 @@ export const pictures = {
 
 export const camera = {
   title: "Photo",
-  shutter: "Prendre la photo",
   useFront: "Passer à la caméra avant",
   useBack: "Passer à la caméra arrière",
   newPhoto: "Nouvelle photo",
@@ -98,6 +97,7 @@ export const memoryHooks = {
   replaces: "Remplace « {{hook}} »",
   editTitle: "À votre façon",
   accept: "Garder",
+  retry: "Réessayer",
   dismiss: "Ignorer la suggestion",
   saved: "Aide-mémoire enregistré",
 }

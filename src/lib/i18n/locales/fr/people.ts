@@ -55,7 +55,6 @@ export const capture = {
   title: "Ajouter quelqu’un",
   addByVoice: "Ajouter à la voix",
   locating: "Localisation…",
-  editPlace: "Modifier le lieu : {{label}}",
   more: "Plus",
   less: "Moins",
   saveAndAddNext: "Enregistrer et continuer",
