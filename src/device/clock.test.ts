@@ -1,5 +1,12 @@
 import { createClock } from "./clock"
 
+let mockElapsedMs = 5000
+
+jest.mock("../../modules/monotonic-clock", () => ({
+  __esModule: true,
+  default: { getElapsedMs: () => mockElapsedMs },
+}))
+
 beforeEach(() => jest.useFakeTimers())
 
 test("ticks until unsubscribed", () => {
@@ -12,10 +19,10 @@ test("ticks until unsubscribed", () => {
   expect(listener).toHaveBeenCalledTimes(2)
 })
 
-test("monotonic time ignores a change of the system clock", () => {
+test("monotonic time includes a sleep that performance.now() misses", () => {
   const clock = createClock()
-  const monotonicMs = clock.getMonotonicMs()
-  jest.setSystemTime(0)
+  const startMs = clock.getMonotonicMs()
+  mockElapsedMs += 3_600_000
 
-  expect(clock.getMonotonicMs()).toBe(monotonicMs)
+  expect(clock.getMonotonicMs() - startMs).toBe(3_600_000)
 })

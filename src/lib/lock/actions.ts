@@ -4,7 +4,6 @@ import type { Services } from "@/services"
 import type { AuthenticationResult } from "@/services/authenticator"
 
 import { useLockStore } from "./store"
-import { readClock } from "./timeout"
 
 /** Never rejects: an error is a failed authentication. */
 async function authenticate(services: Services, message: string): Promise<AuthenticationResult> {
@@ -30,11 +29,12 @@ export async function unlockApp(services: Services) {
   useLockStore.setState({ lastResult: null })
   const result = await authenticate(services, i18n.t("lock.prompts.unlock"))
   // Android's passcode screen puts the app in the background. Time spent there must not count.
-  const backgroundedAt = useLockStore.getState().backgroundedAt && readClock(services.clock)
-  useLockStore.setState({ lastResult: result, backgroundedAt })
+  const isInBackground = useLockStore.getState().backgroundedAtMs !== null
+  const backgroundedAtMs = isInBackground ? services.clock.getMonotonicMs() : null
+  useLockStore.setState({ lastResult: result, backgroundedAtMs })
   if (!isAccessGranted(result)) return
   useLockStore.setState({
-    isLocked: backgroundedAt !== null,
+    isLocked: isInBackground,
     needsAuthentication: false,
     hasBeenUnlocked: true,
   })

@@ -1,10 +1,12 @@
 import { useSettingsStore } from "@/lib/settings/store"
+import { MINUTE_MS } from "@/lib/time/durations"
 import type { Services } from "@/services"
 import type { AppStatus } from "@/services/appStateMonitor"
 
 import { unlockApp } from "./actions"
 import { useLockStore } from "./store"
-import { hasTimedOut, readClock } from "./timeout"
+
+const LOCK_TIMEOUT_MS = MINUTE_MS
 
 /** Locks the app now if the lock is on, and again after each timeout. Returns a stop function. */
 export function startLockMonitor(services: Services) {
@@ -15,18 +17,20 @@ export function startLockMonitor(services: Services) {
 
   // The content is hidden before the timeout is known, so that it never flashes on return.
   function handleBackground() {
-    if (!isLockEnabled() || useLockStore.getState().backgroundedAt) return
-    useLockStore.setState({ isLocked: true, backgroundedAt: readClock(clock) })
+    if (!isLockEnabled() || useLockStore.getState().backgroundedAtMs !== null) return
+    useLockStore.setState({ isLocked: true, backgroundedAtMs: clock.getMonotonicMs() })
   }
 
   function handleActive() {
     const state = useLockStore.getState()
-    const isTimedOut = !!state.backgroundedAt && hasTimedOut(state.backgroundedAt, readClock(clock))
+    const isTimedOut =
+      state.backgroundedAtMs !== null &&
+      clock.getMonotonicMs() - state.backgroundedAtMs >= LOCK_TIMEOUT_MS
     const needsAuthentication = state.needsAuthentication || (isTimedOut && isLockEnabled())
     useLockStore.setState({
       isLocked: needsAuthentication,
       needsAuthentication,
-      backgroundedAt: null,
+      backgroundedAtMs: null,
     })
     // Closing a prompt also makes the app active, so prompting on every return would loop.
     if (needsAuthentication && (isTimedOut || isLaunchPromptDue)) void unlockApp(services)

@@ -2,8 +2,6 @@ import { create } from "zustand"
 
 import type { AuthenticationResult } from "@/services/authenticator"
 
-import type { ClockReading } from "./timeout"
-
 type LockState = {
   /** True while the content is hidden: in the background with the lock on, and until unlock. */
   isLocked: boolean
@@ -14,8 +12,8 @@ type LockState = {
   isPrompting: boolean
   /** The result of the last unlock prompt. */
   lastResult: AuthenticationResult | null
-  /** When the app entered the background with the lock on. Null once it is active. */
-  backgroundedAt: ClockReading | null
+  /** The monotonic time of entering the background with the lock on. Null once active. */
+  backgroundedAtMs: number | null
 }
 
 export const useLockStore = create<LockState>(() => ({
@@ -24,5 +22,5 @@ export const useLockStore = create<LockState>(() => ({
   hasBeenUnlocked: false,
   isPrompting: false,
   lastResult: null,
-  backgroundedAt: null,
+  backgroundedAtMs: null,
 }))
