@@ -7,6 +7,7 @@ import type { MapMarker, MapViewHandle, MapViewProps } from "@/services/mapProvi
 import { createMapProvider } from "./mapProvider"
 
 const mockMap = { animateCamera: jest.fn(), getCamera: jest.fn() }
+const mockMarker = { hideCallout: jest.fn() }
 
 jest.mock("expo-constants", () => ({ __esModule: true, default: { expoConfig: {} } }))
 jest.mock("react-native-maps", () => {
@@ -16,7 +17,11 @@ jest.mock("react-native-maps", () => {
     useImperativeHandle(ref, () => mockMap)
     return <View testID="map" {...props} />
   }
-  return { __esModule: true, default: MockMapView, Marker: View, PROVIDER_GOOGLE: "google" }
+  function MockMarker({ ref, title, onPress, tracksViewChanges }) {
+    useImperativeHandle(ref, () => mockMarker)
+    return <View aria-label={title} {...{ onPress, tracksViewChanges }} />
+  }
+  return { __esModule: true, default: MockMapView, Marker: MockMarker, PROVIDER_GOOGLE: "google" }
 })
 
 const PALETTE = {
@@ -100,4 +105,12 @@ test("a press on a marker calls its handler", async () => {
   await fireEvent.press(screen.getByLabelText("Dana"))
 
   expect(onPress).toHaveBeenCalledTimes(1)
+})
+
+test("a press on a marker leaves no info window open", async () => {
+  mockMarker.hideCallout.mockClear()
+  await renderMap({ markers: [MARKER] })
+  await fireEvent.press(screen.getByLabelText("Dana"))
+
+  expect(mockMarker.hideCallout).toHaveBeenCalledTimes(1)
 })

@@ -1,7 +1,12 @@
 import Constants from "expo-constants"
 import { useEffect, useImperativeHandle, useRef, useState } from "react"
 import { Platform, StyleSheet, View } from "react-native"
-import NativeMapView, { Marker, PROVIDER_GOOGLE, type Camera } from "react-native-maps"
+import NativeMapView, {
+  Marker,
+  PROVIDER_GOOGLE,
+  type Camera,
+  type MapMarker as NativeMarker,
+} from "react-native-maps"
 
 import type {
   MapCamera,
@@ -37,6 +42,7 @@ function createMapStyle({ land, road, park, water, text }: MapPalette) {
 
 function GoogleMarker({ marker }: { marker: MapMarker }) {
   const { coordinates, width, height, onPress } = marker
+  const markerRef = useRef<NativeMarker>(null)
   // While tracking is on, the marker's bitmap is redrawn on every frame.
   const [isTracking, setIsTracking] = useState(true)
 
@@ -45,15 +51,23 @@ function GoogleMarker({ marker }: { marker: MapMarker }) {
     return () => clearTimeout(timer)
   }, [])
 
+  function handlePress() {
+    // A press opens an info window with the title, which the marker already shows.
+    markerRef.current?.hideCallout()
+    onPress?.()
+  }
+
   return (
     <Marker
+      ref={markerRef}
       coordinate={{ latitude: coordinates.lat, longitude: coordinates.lng }}
       anchor={ANCHORS[marker.anchor]}
-      accessibilityLabel={marker.label}
+      // Google Maps gives screen readers the title, and never receives `accessibilityLabel`.
+      title={marker.label}
       tracksViewChanges={isTracking}
       tappable={!!onPress}
       zIndex={onPress ? 1 : 0}
-      onPress={() => onPress?.()}
+      onPress={handlePress}
     >
       <View collapsable={false} style={{ width, height }}>
         {marker.content}
