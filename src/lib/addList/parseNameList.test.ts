@@ -47,6 +47,11 @@ test.each([
   ['"Duke" Ellington', '"Duke" Ellington', ""],
   ["50 Cent", "50 Cent", ""],
   ["Costa, Ana", "Costa, Ana", ""],
+  ["de la Cruz, Ana", "de la Cruz, Ana", ""],
+  ["King, Martin, Jr.", "King, Martin, Jr.", ""],
+  ["Ana - front row, red glasses; tall", "Ana", "front row, red glasses; tall"],
+  ["Costa, Ana - tall, plays cello", "Costa, Ana", "tall, plays cello"],
+  ["Costa, Ana\ttall, kind, loud", "Costa, Ana", "tall, kind, loud"],
 ])("splits %j", (line, name, hook) => {
   expect(parseColumns(line)).toEqual([[name, hook]])
 })
@@ -61,6 +66,46 @@ test.each([
   "Class 7B\n\nName\tHook\nAna Costa\tCello",
 ])("takes the name from the columns that the header of %j names", text => {
   expect(parseColumns(text)).toEqual([["Ana Costa", "Cello"]])
+})
+
+describe("a list on one line", () => {
+  test.each([
+    ["Ana, Ben, Cleo", ["Ana", "Ben", "Cleo"]],
+    ["Ana,Ben,Cleo,\n", ["Ana", "Ben", "Cleo"]],
+    ["Ana, Ben and Cleo", ["Ana", "Ben", "Cleo"]],
+    ["Ana, Ben, and Cleo", ["Ana", "Ben", "Cleo"]],
+    ["Names:\nAna, Ben, Cleo", ["Ana", "Ben", "Cleo"]],
+    ["Ana Costa, Ben Okoro", ["Ana Costa", "Ben Okoro"]],
+    ["Ana; Ben", ["Ana", "Ben"]],
+    ["Costa, Ana; Okoro, Ben;", ["Costa, Ana", "Okoro, Ben"]],
+    ["Ana Costa, Ben Okoro, Jr., Cleo", ["Ana Costa", "Ben Okoro, Jr.", "Cleo"]],
+    ['"Costa, Ana" <ana@example.com>, Ben <ben@example.com>', ["Costa, Ana", "Ben"]],
+    ["森田葵、佐藤健、鈴木花", ["森田葵", "佐藤健", "鈴木花"]],
+  ])("%j is split into %j", (text, names) => {
+    expect(parseNameList(text).map(person => person.name)).toEqual(names)
+  })
+
+  test("keeps each person's hook", () => {
+    expect(parseColumns("Ana - tall, cello; Ben - red glasses")).toEqual([
+      ["Ana", "tall, cello"],
+      ["Ben", "red glasses"],
+    ])
+  })
+
+  test("gives each person their own line number", () => {
+    expect(parseNameList("Ana; Ben").map(person => person.lineNumber)).toEqual([1, 2])
+  })
+
+  test("is refused with 1,001 names", () => {
+    expect(() => parseNameList("Ana, ".repeat(1001))).toThrow(TooManyLinesError)
+  })
+})
+
+test("several lines of Last, First stay one person each", () => {
+  expect(parseColumns("García López, Ana María\nOkoro, Ben")).toEqual([
+    ["García López, Ana María", ""],
+    ["Okoro, Ben", ""],
+  ])
 })
 
 test("a hook that reads like a column title removes no one", () => {

@@ -1,4 +1,5 @@
 import { findHeader } from "./header"
+import { splitInlineList } from "./splitInlineList"
 
 export const MAX_LINE_COUNT = 1000
 
@@ -92,15 +93,24 @@ function parseLines(lines: Line[]): ListedPerson[] {
   })
 }
 
-/** Reads one person per line. It does not validate. Throws `TooManyLinesError` past the limit. */
+/** Only a lone line is split: among several, a separator can divide "Last, First" or columns. */
+function expandInlineList(lines: Line[]): Line[] {
+  const [line] = lines
+  if (!line || lines.length > 1) return lines
+  return splitInlineList(line.content).map((content, index) => ({
+    content,
+    lineNumber: line.lineNumber + index,
+  }))
+}
+
+/** Reads the people in `text` without validating them. Throws `TooManyLinesError` past the limit. */
 export function parseNameList(text: string): ListedPerson[] {
   const lines = splitLines(text)
-  if (lines.length > MAX_LINE_COUNT) throw new TooManyLinesError(lines.length)
-
   const header = findHeader(lines.map(({ content }) => content))
-  if (!header) return parseLines(lines)
-  const personLines = lines.slice(header.lineIndex + 1)
-  return header.hasColumns ? parseTable(personLines, header.nameIndexes) : parseLines(personLines)
+  const personLines = expandInlineList(header ? lines.slice(header.lineIndex + 1) : lines)
+  if (personLines.length > MAX_LINE_COUNT) throw new TooManyLinesError(personLines.length)
+
+  return header?.hasColumns ? parseTable(personLines, header.nameIndexes) : parseLines(personLines)
 }
 
 /** The inverse of `parseNameList`. */
