@@ -41,4 +41,14 @@ export const scenes: Scene[] = [
       await press(page, "Add 6 people")
     },
   },
+  {
+    name: "add-list-cues-needed",
+    async run(page) {
+      await openAddList(page)
+      await typeInto(page, "Names", "Ana, Ben, Chloé, Dev, Emil, Femi")
+      await press(page, "Preview")
+      await press(page, "Add 6 people")
+      await press(page, "Quiz me now")
+    },
+  },
 ]

@@ -41,6 +41,35 @@ test("a pasted class of 120 reaches the first quiz card in three taps", async ()
   expect(screen.getByRole("button", { name: "Show name" })).toBeOnTheScreen()
 })
 
+describe("a quiz of a pasted class without hooks", () => {
+  async function openClassQuiz() {
+    await previewList("Ana, Ben, Cleo, Dan, Eve, Finn")
+    await press("Add 6 people")
+    await press("Quiz me now")
+  }
+
+  test("asks for cues instead of dealing identical cards", async () => {
+    await openClassQuiz()
+
+    expect(screen.getByText("6 people need a cue")).toBeOnTheScreen()
+    expect(screen.queryByRole("button", { name: "Show name" })).toBeNull()
+  })
+
+  test("leads to the photo round, in the order of the list", async () => {
+    await openClassQuiz()
+    await press("Add photos")
+
+    expect(screen.getByText("Ana")).toBeOnTheScreen()
+  })
+
+  test("deals the cards on request", async () => {
+    await openClassQuiz()
+    await press("Quiz me anyway")
+
+    expect(screen.getByText("1 of 6")).toBeOnTheScreen()
+  })
+})
+
 test("people are saved with their hooks into the chosen folder", async () => {
   const services = await openAddList()
   await press("Add to folder")

@@ -151,7 +151,9 @@ describe("a folder or place", () => {
 
   test("a place is asked in batches of ten", async () => {
     const place = buildPlace("School", "Porto")
-    await renderQuiz(range(12).map(index => ({ name: `Pupil ${index}`, place })))
+    await renderQuiz(
+      range(12).map(index => ({ name: `Pupil ${index}`, hook: `Row ${index}`, place }))
+    )
     await chooseScope(/^School/)
     await answerCards("Got it", 10)
     await press("Next 2 cards")

@@ -11,7 +11,12 @@ import { useNow } from "@/hooks/useNow"
 import { useOpenPerson } from "@/hooks/useOpenPerson"
 import { selectEntry } from "@/lib/people/entries"
 import type { QuizScope } from "@/lib/quiz/scope"
-import { BATCH_SIZE, listMissedIds, listUpcomingIds, type QuizSession } from "@/lib/quiz/session"
+import {
+  BATCH_SIZE,
+  listMissedIds,
+  partitionRemainingIds,
+  type QuizSession,
+} from "@/lib/quiz/session"
 import { useRecordStore } from "@/lib/records/store"
 
 import { NextDueTime } from "./NextDueTime"
@@ -47,7 +52,9 @@ export function BatchSummary({
   const missedEntries = missedIds.flatMap(personId => selectEntry(records, personId) ?? [])
   const total = session.batchIds.length
   const gotCount = total - missedIds.length
-  const upcomingCount = listUpcomingIds(session, records, now).length
+  const { upcomingIds, unidentifiableIds } = partitionRemainingIds(session, records, now)
+  const upcomingCount = upcomingIds.length
+  const remainingCount = upcomingCount + unidentifiableIds.size
 
   return (
     <>
@@ -57,9 +64,9 @@ export function BatchSummary({
           <Text role="heading" variant="heading" className="mt-3 text-center">
             {t(getTitleKey(gotCount, total))}
           </Text>
-          {upcomingCount > 0 ? (
+          {remainingCount > 0 ? (
             <Text className="text-center text-muted-foreground">
-              {t("quiz.summary.remaining", { count: upcomingCount })}
+              {t("quiz.summary.remaining", { count: remainingCount })}
             </Text>
           ) : (
             <NextDueTime />
@@ -89,10 +96,14 @@ export function BatchSummary({
         {showsProgress && <StateCounts title={t("quiz.progress.title")} />}
       </ScreenScrollView>
       <View className="px-4 pb-4 pt-2">
-        {upcomingCount > 0 ? (
+        {remainingCount > 0 ? (
           <Button
             variant="raised"
-            label={t("quiz.summary.nextBatch", { count: Math.min(upcomingCount, BATCH_SIZE) })}
+            label={
+              upcomingCount > 0
+                ? t("quiz.summary.nextBatch", { count: Math.min(upcomingCount, BATCH_SIZE) })
+                : t("quiz.summary.continue")
+            }
             onPress={onContinue}
           />
         ) : (

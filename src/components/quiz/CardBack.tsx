@@ -7,6 +7,7 @@ import { View } from "react-native"
 import { Button } from "@/components/ui/Button"
 import { NameBadge } from "@/components/ui/NameBadge"
 import { Text } from "@/components/ui/Text"
+import { hasCue } from "@/lib/quiz/cues"
 import { formatStreakLabel } from "@/lib/quiz/labels"
 import { KNOWN_STREAK } from "@/lib/quiz/schedule"
 import type { Person, QuizStat } from "@/lib/records/types"
@@ -28,7 +29,6 @@ export function CardBack({ person, stat, onPress }: CardBackProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const isShortWindow = useIsShortWindow()
-  const hasCue = !!(person.hook ?? person.note ?? person.photoUri ?? person.sketchUri)
 
   return (
     <>
@@ -64,7 +64,7 @@ export function CardBack({ person, stat, onPress }: CardBackProps) {
         )}
         <StreakMeter stat={stat} />
       </CardContent>
-      {!hasCue && (
+      {!hasCue(person) && (
         <View className="gap-2 px-5 pb-5">
           {!isShortWindow && (
             <Text variant="secondary" className="text-center">

@@ -6,6 +6,7 @@ import { Text } from "@/components/ui/Text"
 import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard"
 
 import { BatchSummary } from "./BatchSummary"
+import { CuesNeeded } from "./CuesNeeded"
 import { NoCards } from "./NoCards"
 import { QuizCard } from "./QuizCard"
 import type { Quiz } from "./useQuizSession"
@@ -25,6 +26,18 @@ export function QuizBody({ quiz, showsProgress = false, onDone }: QuizBodyProps)
   const card = pendingCards[0]
   const answerCount = session.answers.length
   const cardCount = answerCount + pendingCards.length
+
+  if (quiz.unidentifiableIds.length > 0) {
+    return (
+      <CuesNeeded
+        personIds={quiz.unidentifiableIds}
+        onQuizAnyway={() => {
+          startGuard()
+          quiz.includeUnidentifiable()
+        }}
+      />
+    )
+  }
 
   if (cardCount === 0) {
     return <NoCards scope={session.scope} showsProgress={showsProgress} onStart={quiz.startScope} />

@@ -10,7 +10,9 @@ import type { QuizScope } from "@/lib/quiz/scope"
 import {
   addAnswer,
   createSession,
+  includeUnidentifiable,
   listPendingCards,
+  listUnidentifiableIds,
   reconcileSession,
   removeAnswer,
   startNextBatch,
@@ -81,9 +83,13 @@ export function useQuizSession(requestedScope: QuizScope) {
     pendingCards,
     /** The person being asked. */
     entry: card && selectEntry(records, card.personId),
+    /** The people who need a cue. Empty while the session has a batch. */
+    unidentifiableIds:
+      session.batchIds.length > 0 ? [] : listUnidentifiableIds(session, records, now),
     answerCard,
     undoAnswer,
     startScope,
+    includeUnidentifiable: () => setSession(includeUnidentifiable(session, records, now)),
     continueSession: () => setSession(startNextBatch(session, records, now)),
   }
 }

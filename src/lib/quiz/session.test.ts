@@ -11,7 +11,9 @@ import {
   addAnswer,
   BATCH_SIZE,
   createSession,
+  includeUnidentifiable,
   listPendingCards,
+  listUnidentifiableIds,
   reconcileSession,
   removeAnswer,
   startNextBatch,
@@ -24,7 +26,7 @@ const NOW = 1000
 /** People "0", "1" and so on, most recently met first. */
 function buildRecords(personCount: number, dueAtById: Record<string, number> = {}): Records {
   const people = range(personCount).map(index =>
-    buildPerson({ id: String(index), name: `Person ${index}`, metAt: -index })
+    buildPerson({ id: String(index), name: `Person ${index}`, hook: `Row ${index}`, metAt: -index })
   )
   const quizStats = people.flatMap(person => {
     const dueAt = dueAtById[person.id]
@@ -137,5 +139,49 @@ describe("a chosen scope", () => {
       }
     )
     fc.assert(property, { seed: 20270113 })
+  })
+})
+
+describe.each([DUE_SCOPE, { type: "all" } as const])("a pasted class in the $type scope", scope => {
+  /** 120 people without a cue, except for the photos of `photographedIds`. */
+  function buildClass(photographedIds: string[]): Records {
+    const people = range(120)
+      .map(String)
+      .map(id =>
+        buildPerson({
+          id,
+          name: `Pupil ${id}`,
+          metAt: NOW,
+          photoUri: photographedIds.includes(id) ? `${id}.jpg` : null,
+        })
+      )
+    return { ...EMPTY_RECORDS, people: indexRecords("people", people) }
+  }
+
+  test("asks only the people who have a cue", () => {
+    const session = createSession(scope, buildClass(["7", "90"]), NOW)
+
+    expect(listPendingIds(session).sort()).toEqual(["7", "90"])
+  })
+
+  test("lists the others as needing a cue", () => {
+    const records = buildClass(["7", "90"])
+
+    expect(listUnidentifiableIds(createSession(scope, records, NOW), records, NOW)).toHaveLength(
+      118
+    )
+  })
+
+  test("asks a person as soon as they have a cue", () => {
+    const session = createSession(scope, buildClass([]), NOW)
+
+    expect(listPendingIds(reconcileSession(session, buildClass(["7"]), NOW))).toEqual(["7"])
+  })
+
+  test("asks everyone on request", () => {
+    const records = buildClass([])
+    const session = includeUnidentifiable(createSession(scope, records, NOW), records, NOW)
+
+    expect(listPendingIds(session)).toHaveLength(BATCH_SIZE)
   })
 })

@@ -2,6 +2,7 @@ import { shuffle } from "es-toolkit/array/shuffle"
 
 import type { QuizResult, Records } from "@/lib/records/types"
 
+import { findUnidentifiableIds } from "./cues"
 import { isDue } from "./schedule"
 import { listScopeIds, selectDueIds, type QuizScope } from "./scope"
 
@@ -25,13 +26,22 @@ export type QuizSession = {
   /** The people of later batches. Empty for the due scope, whose people change with time. */
   queuedIds: string[]
   repeatsMissedCards: boolean
+  /** True once the user has asked for the cards that `findUnidentifiableIds` returns. */
+  includesUnidentifiable: boolean
 }
 
 export function createSession(scope: QuizScope, records: Records, now: number): QuizSession {
   const queuedIds = scope.type === "due" ? [] : shuffle(listScopeIds(scope, records, now))
   // A missed due card returns in an hour instead, and a lone card would repeat at once.
   const repeatsMissedCards = queuedIds.length > 1
-  const session = { scope, batchIds: [], answers: [], queuedIds, repeatsMissedCards }
+  const session = {
+    scope,
+    batchIds: [],
+    answers: [],
+    queuedIds,
+    repeatsMissedCards,
+    includesUnidentifiable: false,
+  }
   return fillBatch(session, records, now)
 }
 
@@ -60,8 +70,7 @@ function isBatchFinished(session: QuizSession) {
   return session.answers.length > 0 && listPendingCards(session).length === 0
 }
 
-/** The people that later batches would ask about. */
-export function listUpcomingIds(session: QuizSession, records: Records, now: number) {
+function listRemainingIds(session: QuizSession, records: Records, now: number) {
   if (session.scope.type !== "due") {
     return session.queuedIds.filter(personId => records.people.has(personId))
   }
@@ -69,15 +78,36 @@ export function listUpcomingIds(session: QuizSession, records: Records, now: num
   return selectDueIds(records, now).filter(personId => !batchIds.has(personId))
 }
 
+/** The people after this batch: those whom later batches ask about, and those who need a cue. */
+export function partitionRemainingIds(session: QuizSession, records: Records, now: number) {
+  const remainingIds = listRemainingIds(session, records, now)
+  const unidentifiableIds = session.includesUnidentifiable
+    ? new Set<string>()
+    : findUnidentifiableIds(remainingIds, records)
+  const upcomingIds = remainingIds.filter(personId => !unidentifiableIds.has(personId))
+  return { upcomingIds, unidentifiableIds }
+}
+
+/** In the order of the scope, which for a pasted list is the order of its lines. */
+export function listUnidentifiableIds(session: QuizSession, records: Records, now: number) {
+  const { unidentifiableIds } = partitionRemainingIds(session, records, now)
+  return listScopeIds(session.scope, records, now).filter(personId =>
+    unidentifiableIds.has(personId)
+  )
+}
+
 function fillBatch(session: QuizSession, records: Records, now: number): QuizSession {
   const freeSlotCount = BATCH_SIZE - session.batchIds.length
   if (freeSlotCount === 0 || isBatchFinished(session)) return session
-  const upcomingIds = listUpcomingIds(session, records, now)
+  const { upcomingIds, unidentifiableIds } = partitionRemainingIds(session, records, now)
   if (upcomingIds.length === 0) return session
   return {
     ...session,
     batchIds: [...session.batchIds, ...upcomingIds.slice(0, freeSlotCount)],
-    queuedIds: session.scope.type === "due" ? [] : upcomingIds.slice(freeSlotCount),
+    queuedIds:
+      session.scope.type === "due"
+        ? []
+        : [...upcomingIds.slice(freeSlotCount), ...unidentifiableIds],
   }
 }
 
@@ -102,6 +132,10 @@ export function reconcileSession(session: QuizSession, records: Records, now: nu
 
 export function startNextBatch(session: QuizSession, records: Records, now: number) {
   return fillBatch({ ...session, batchIds: [], answers: [] }, records, now)
+}
+
+export function includeUnidentifiable(session: QuizSession, records: Records, now: number) {
+  return fillBatch({ ...session, includesUnidentifiable: true }, records, now)
 }
 
 export function addAnswer(session: QuizSession, answer: SessionAnswer): QuizSession {

@@ -68,6 +68,7 @@ export const quiz = {
     nextBatch_one: "Nächste Karte",
     nextBatch_other: "Nächste {{count}} Karten",
     missed: "Diesmal nicht gewusst",
+    continue: "Weiter",
     practiseMissed: "Diese Namen üben",
   },
   progress: {
@@ -86,6 +87,12 @@ export const quiz = {
   noPeople: {
     title: "Noch niemand zum Abfragen",
     message: "Füge eine Person hinzu, und ihre Karte erscheint sofort hier.",
+  },
+  cuesNeeded: {
+    title: "{{personCount}} Personen brauchen einen Hinweis",
+    message:
+      "Ohne Foto, Eselsbrücke oder Notiz sehen ihre Karten alle gleich aus. Jede wird abgefragt, sobald sie einen Hinweis hat.",
+    quizAnyway: "Trotzdem abfragen",
   },
   emptyScope: {
     title: "Hier ist niemand zum Abfragen",

@@ -67,6 +67,7 @@ export const quiz = {
     nextBatch_one: "Next card",
     nextBatch_other: "Next {{count}} cards",
     missed: "Missed this round",
+    continue: "Continue",
     practiseMissed: "Practise missed names",
   },
   progress: {
@@ -85,6 +86,12 @@ export const quiz = {
   noPeople: {
     title: "No one to quiz yet",
     message: "Add someone you’ve met, and their card appears here straight away.",
+  },
+  cuesNeeded: {
+    title: "{{personCount}} people need a cue",
+    message:
+      "Without a photo, hook or note, their cards all look the same. Each one joins the quiz as soon as it has a cue.",
+    quizAnyway: "Quiz me anyway",
   },
   emptyScope: {
     title: "No one to quiz here",

@@ -77,6 +77,7 @@ export const quiz = {
     nextBatch_many: "{{count}} de tarjetas más",
     nextBatch_other: "{{count}} tarjetas más",
     missed: "Fallos de esta ronda",
+    continue: "Continuar",
     practiseMissed: "Practicar los fallos",
   },
   progress: {
@@ -96,6 +97,12 @@ export const quiz = {
   noPeople: {
     title: "Aún no hay nada que repasar",
     message: "Añade a alguien que hayas conocido y su tarjeta aparecerá aquí al instante.",
+  },
+  cuesNeeded: {
+    title: "{{personCount}} personas necesitan una pista",
+    message:
+      "Sin foto, truco ni nota, todas sus tarjetas son iguales. Cada una entra en el repaso en cuanto tiene una pista.",
+    quizAnyway: "Repasar de todos modos",
   },
   emptyScope: {
     title: "Aquí no hay nada que repasar",

@@ -77,6 +77,7 @@ export const quiz = {
     nextBatch_many: "{{count}} de cartes suivantes",
     nextBatch_other: "{{count}} cartes suivantes",
     missed: "Les oublis de cette série",
+    continue: "Continuer",
     practiseMissed: "Revoir les noms oubliés",
   },
   progress: {
@@ -96,6 +97,12 @@ export const quiz = {
   noPeople: {
     title: "Pas encore de nom à réviser",
     message: "Ajoutez une personne rencontrée : sa carte apparaît aussitôt ici.",
+  },
+  cuesNeeded: {
+    title: "{{personCount}} personnes n’ont pas d’indice",
+    message:
+      "Sans photo, aide-mémoire ni note, leurs cartes se ressemblent toutes. Chacune rejoint le quiz dès qu’elle a un indice.",
+    quizAnyway: "Me tester quand même",
   },
   emptyScope: {
     title: "Aucun nom à réviser ici",
