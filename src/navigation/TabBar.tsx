@@ -4,13 +4,17 @@ import CalendarCheck from "lucide-react-native/icons/calendar-check"
 import Settings from "lucide-react-native/icons/settings"
 import Users from "lucide-react-native/icons/users"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { Platform, View, type ViewProps } from "react-native"
 
 import { TabBarItem } from "@/components/ui/TabBarItem"
 import { useDueCount } from "@/hooks/useDueCount"
 import { useOverdueCount } from "@/hooks/useOverdueCount"
 
 import type { TabParamList } from "./routes"
+
+/** Only `accessibilityRole` can set the tab bar trait of iOS, and Android throws for that value. */
+const ROLE_PROPS: ViewProps =
+  Platform.OS === "ios" ? { accessibilityRole: "tabbar" } : { role: "tablist" }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation()
@@ -35,7 +39,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       className="items-center border-t border-border bg-card"
       style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <View role="tablist" className="w-full max-w-xl flex-row">
+      <View
+        {...ROLE_PROPS}
+        testID="tabBar"
+        collapsable={false}
+        className="w-full max-w-xl flex-row"
+      >
         <TabBarItem icon={Users} {...getItemProps("People")} />
         <TabBarItem
           icon={Brain}

@@ -6,6 +6,7 @@ import { createNotifyingServices } from "@test/support/notifications"
 import {
   leaveAndReturn,
   openPerson,
+  getTab,
   openTab,
   press,
   renderApp,
@@ -27,10 +28,6 @@ async function chooseGermanInSettings() {
   await openTab("Settings")
   await press("Language, System")
   await press("Deutsch", "radio")
-}
-
-function getTab(name: string) {
-  return screen.getByRole("tab", { name })
 }
 
 describe("the system language", () => {

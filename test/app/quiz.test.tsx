@@ -8,6 +8,7 @@ import { DAY_MS, HOUR_MS } from "@/lib/time/durations"
 import { answerCard, renderQuiz } from "@test/support/quiz"
 import {
   advanceTime,
+  getTab,
   leaveAndReturn,
   openTab,
   press,
@@ -62,7 +63,7 @@ describe("answering", () => {
     await renderQuiz([DANA, TEO])
     await answerCard("Got it")
 
-    expect(screen.getByRole("tab", { name: "Quiz, 1 due" })).toBeOnTheScreen()
+    expect(getTab("Quiz, 1 due")).toBeOnTheScreen()
   })
 
   test("a double tap on Got it answers once", async () => {

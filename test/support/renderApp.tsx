@@ -1,4 +1,5 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native"
+import { act, fireEvent, render, screen, within } from "@testing-library/react-native"
+import { Platform } from "react-native"
 
 import { App } from "@/App"
 import { FakeDatabase } from "@test/fakes/FakeDatabase"
@@ -53,8 +54,14 @@ export async function typeInto(label: string, text: string) {
   await advanceTime(0)
 }
 
-export function openTab(label: string) {
-  return press(new RegExp(`^${label}`), "tab")
+export function getTab(name: string | RegExp) {
+  const role = Platform.OS === "ios" ? "button" : "tab"
+  return within(screen.getByTestId("tabBar")).getByRole(role, { name })
+}
+
+export async function openTab(label: string) {
+  await fireEvent.press(getTab(new RegExp(`^${label}`)))
+  await advanceTime()
 }
 
 /** Opens the row whose name is `name`. */

@@ -1,4 +1,4 @@
-import { Pressable, View } from "react-native"
+import { Platform, Pressable, View } from "react-native"
 
 import { HUE_CLASSES, type Hue } from "@/lib/theme/hues"
 import { mergeClasses } from "@/lib/theme/mergeClasses"
@@ -20,7 +20,8 @@ export function TabBarItem({ icon, label, isSelected, badge, onPress }: TabBarIt
   const hasBadge = !!badge && badge.count > 0
   return (
     <Pressable
-      role="tab"
+      // iOS has no trait for a tab, and announces a button inside a tab bar as one.
+      role={Platform.OS === "ios" ? "button" : "tab"}
       aria-label={hasBadge ? `${label}, ${badge.label}` : label}
       aria-selected={isSelected}
       className="h-14 flex-1 items-center justify-center gap-0.5 active:opacity-60"
