@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next"
 import { Platform, View, type ViewProps } from "react-native"
 
 import { TabBarItem } from "@/components/ui/TabBarItem"
+import { useToastClearance } from "@/components/ui/toast/toastClearance"
 import { useDueCount } from "@/hooks/useDueCount"
 import { useOverdueCount } from "@/hooks/useOverdueCount"
 
@@ -18,6 +19,7 @@ const ROLE_PROPS: ViewProps =
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation()
+  const handleFooterLayout = useToastClearance()
   const dueCount = useDueCount()
   const overdueCount = useOverdueCount()
 
@@ -44,6 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         testID="tabBar"
         collapsable={false}
         className="w-full max-w-xl flex-row"
+        onLayout={handleFooterLayout}
       >
         <TabBarItem icon={Users} {...getItemProps("People")} />
         <TabBarItem

@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/Button"
 import { CardSegment } from "@/components/ui/CardSegment"
 import { LoadingState } from "@/components/ui/LoadingState"
 import { Screen } from "@/components/ui/Screen"
+import { ScreenFooter } from "@/components/ui/ScreenFooter"
 import { StackHeader } from "@/components/ui/StackHeader"
 import { Text } from "@/components/ui/Text"
 import { groupByFolder, selectFolders } from "@/lib/folders/selectors"
@@ -43,13 +44,14 @@ export function FolderManagerScreen() {
               </Text>
             }
           />
-          <Button
-            variant="raised"
-            icon={Plus}
-            className="mx-4 mb-3 mt-2"
-            label={t("folders.new")}
-            onPress={openFolderNameSheet}
-          />
+          <ScreenFooter>
+            <Button
+              variant="raised"
+              icon={Plus}
+              label={t("folders.new")}
+              onPress={openFolderNameSheet}
+            />
+          </ScreenFooter>
         </>
       )}
     </Screen>

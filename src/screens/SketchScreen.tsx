@@ -14,6 +14,7 @@ import { ErrorText } from "@/components/ui/ErrorText"
 import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
 import { StackHeader } from "@/components/ui/StackHeader"
+import { useToastClearance } from "@/components/ui/toast/toastClearance"
 import { useUnsavedChangesGuard } from "@/components/ui/useUnsavedChangesGuard"
 import { useServices } from "@/hooks/useServices"
 import { assignOrRemove, storeSketch } from "@/lib/images/pictures"
@@ -21,6 +22,7 @@ import { EMPTY_DRAWING, reduceDrawing, type Ink } from "@/lib/sketch/drawing"
 
 export function SketchScreen() {
   const { t } = useTranslation()
+  const handleFooterLayout = useToastClearance()
   const services = useServices()
   const target = usePictureTarget("Sketch")
   const svgRef = useRef<Svg>(null)
@@ -59,17 +61,19 @@ export function SketchScreen() {
           onPress={() => dispatch({ type: "clear" })}
         />
       </StackHeader>
-      <View className="flex-1 gap-3 px-4 pb-4">
+      <View className="flex-1 gap-3 px-4">
         <SketchCanvas svgRef={svgRef} strokes={strokes} ink={ink} dispatch={dispatch} />
-        <InkPicker value={ink} onChange={setInk} />
-        <ErrorText message={saveStatus === "failed" ? t("sketch.saveFailed") : null} />
-        <Button
-          variant="raised"
-          label={t("common.done")}
-          disabled={isEmpty}
-          isLoading={saveStatus === "saving"}
-          onPress={saveSketch}
-        />
+        <View className="gap-3 pb-4" onLayout={handleFooterLayout}>
+          <InkPicker value={ink} onChange={setInk} />
+          <ErrorText message={saveStatus === "failed" ? t("sketch.saveFailed") : null} />
+          <Button
+            variant="raised"
+            label={t("common.done")}
+            disabled={isEmpty}
+            isLoading={saveStatus === "saving"}
+            onPress={saveSketch}
+          />
+        </View>
       </View>
     </Screen>
   )

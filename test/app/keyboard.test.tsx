@@ -1,7 +1,5 @@
 import { screen } from "@testing-library/react-native"
-import { Keyboard } from "react-native"
 import { KeyboardEvents } from "react-native-keyboard-controller"
-import Toast from "react-native-toast-message"
 
 import { showToast } from "@/components/ui/toast/showToast"
 import { createTestServices } from "@test/support/createTestServices"
@@ -49,11 +47,13 @@ test("an empty search drops its picture, so that its button fits above the keybo
   expect(queryBadge()).toBeNull()
 })
 
-test("a toast is shown at the top while the keyboard is visible", async () => {
+test("a toast rises above the keyboard", async () => {
   await renderApp()
-  jest.spyOn(Keyboard, "isVisible").mockReturnValueOnce(true)
-  const show = jest.spyOn(Toast, "show")
+  await press("More actions")
+  await press("Add a list", "menuitem")
   await simulate(() => showToast({ message: "Not saved", isError: true }))
 
-  expect(show).toHaveBeenCalledWith(expect.objectContaining({ position: "top" }))
+  await emitKeyboardEvent("keyboardWillShow")
+
+  expect(screen.getByTestId("bottom-toast")).toHaveStyle({ marginBottom: KEYBOARD_HEIGHT + 12 })
 })

@@ -7,6 +7,7 @@ import { Banner } from "@/components/ui/Banner"
 import { Button } from "@/components/ui/Button"
 import { CardSegment } from "@/components/ui/CardSegment"
 import { openOverlay } from "@/components/ui/overlay/overlayStore"
+import { ScreenFooter } from "@/components/ui/ScreenFooter"
 import { StackHeader } from "@/components/ui/StackHeader"
 import type { ListedPerson } from "@/lib/addList/parseNameList"
 import type { ReviewedPerson } from "@/lib/addList/reviewNameList"
@@ -72,7 +73,7 @@ export function PreviewStep({ people, isSaving, onChange, onEditText, onSave }: 
           </CardSegment>
         )}
       />
-      <View className="gap-1 px-4 py-2">
+      <ScreenFooter className="pb-2">
         <Button
           variant="raised"
           label={t("addList.save", { count: validCount })}
@@ -81,7 +82,7 @@ export function PreviewStep({ people, isSaving, onChange, onEditText, onSave }: 
           onPress={onSave}
         />
         <Button variant="plain" isCompact label={t("addList.editText")} onPress={onEditText} />
-      </View>
+      </ScreenFooter>
     </>
   )
 }

@@ -7,12 +7,12 @@ import Share from "lucide-react-native/icons/share"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import { Banner } from "@/components/ui/Banner"
 import { Button } from "@/components/ui/Button"
 import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
+import { ScreenFooter } from "@/components/ui/ScreenFooter"
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView"
 import { useServices } from "@/hooks/useServices"
 import { createBackup } from "@/lib/backup/createBackup"
@@ -98,7 +98,7 @@ export function BackupPanel() {
           />
         </ListSection>
       </ScreenScrollView>
-      <View className="gap-1 px-4 pb-3 pt-2">{renderActions()}</View>
+      <ScreenFooter>{renderActions()}</ScreenFooter>
     </>
   )
 }

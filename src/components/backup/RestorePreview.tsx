@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/Button"
 import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
 import { showDialog } from "@/components/ui/overlay/showDialog"
+import { ScreenFooter } from "@/components/ui/ScreenFooter"
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView"
 import { SegmentedControl } from "@/components/ui/SegmentedControl"
 import { Text } from "@/components/ui/Text"
@@ -110,7 +111,7 @@ export function RestorePreview({ backup, isApplying, onApply }: RestorePreviewPr
           )}
         </ListSection>
       </ScreenScrollView>
-      <View className="px-4 pb-3 pt-2">
+      <ScreenFooter>
         <Button
           variant="raised"
           hue={isDestructive ? "red" : "blue"}
@@ -118,7 +119,7 @@ export function RestorePreview({ backup, isApplying, onApply }: RestorePreviewPr
           isLoading={isApplying}
           onPress={handleApply}
         />
-      </View>
+      </ScreenFooter>
     </>
   )
 }

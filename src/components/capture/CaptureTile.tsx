@@ -1,12 +1,12 @@
 import Mic from "lucide-react-native/icons/mic"
 import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
-import { Pressable, View } from "react-native"
+import { Pressable } from "react-native"
 
-import { EdgeFade } from "@/components/ui/EdgeFade"
 import { Icon } from "@/components/ui/Icon"
 import { IconButton } from "@/components/ui/IconButton"
 import { RaisedSurface } from "@/components/ui/RaisedSurface"
+import { ScreenFooter } from "@/components/ui/ScreenFooter"
 import { Text } from "@/components/ui/Text"
 
 import { openCapture } from "./openCapture"
@@ -15,8 +15,7 @@ import { openCapture } from "./openCapture"
 export function CaptureTile({ folderId }: { folderId?: string }) {
   const { t } = useTranslation()
   return (
-    <View className="mx-4 mb-3">
-      <EdgeFade />
+    <ScreenFooter className="pt-0">
       <Pressable
         role="button"
         aria-label={t("capture.title")}
@@ -43,9 +42,9 @@ export function CaptureTile({ folderId }: { folderId?: string }) {
         icon={Mic}
         label={t("capture.addByVoice")}
         color="on-fill"
-        className="absolute right-[9px] top-[9px] size-12 bg-on-fill/20"
+        className="absolute right-[25px] top-[9px] size-12 bg-on-fill/20"
         onPress={() => openCapture({ folderId, startsListening: true })}
       />
-    </View>
+    </ScreenFooter>
   )
 }

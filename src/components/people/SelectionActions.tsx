@@ -2,7 +2,6 @@ import FolderMinus from "lucide-react-native/icons/folder-minus"
 import FolderPlus from "lucide-react-native/icons/folder-plus"
 import Trash from "lucide-react-native/icons/trash"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import {
   addPeopleToFolder,
@@ -11,6 +10,7 @@ import {
 } from "@/components/folders/folderCommands"
 import { Button } from "@/components/ui/Button"
 import { IconButton } from "@/components/ui/IconButton"
+import { ScreenFooter } from "@/components/ui/ScreenFooter"
 import { useServices } from "@/hooks/useServices"
 import type { Folder } from "@/lib/records/types"
 
@@ -37,7 +37,7 @@ export function SelectionActions({ selection, folder }: SelectionActionsProps) {
   }
 
   return (
-    <View className="flex-row items-center gap-2 px-4 pb-3 pt-2">
+    <ScreenFooter className="flex-row items-center gap-2">
       <Button
         variant="raised"
         icon={FolderPlus}
@@ -65,6 +65,6 @@ export function SelectionActions({ selection, folder }: SelectionActionsProps) {
         disabled={isEmpty}
         onPress={() => stopOnSuccess(confirmAndDeletePeople(services, people))}
       />
-    </View>
+    </ScreenFooter>
   )
 }

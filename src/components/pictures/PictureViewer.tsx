@@ -9,6 +9,7 @@ import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { StackHeader } from "@/components/ui/StackHeader"
 import { reportFailure } from "@/components/ui/toast/showToast"
+import { useToastClearance } from "@/components/ui/toast/toastClearance"
 import { useServices } from "@/hooks/useServices"
 import { createPersonTarget } from "@/lib/images/createPersonTarget"
 import type { PictureField } from "@/lib/images/pictures"
@@ -20,6 +21,7 @@ import { StoredImage } from "./StoredImage"
 
 export function PictureViewer({ person, field }: { person: Person; field: PictureField }) {
   const { t } = useTranslation()
+  const handleFooterLayout = useToastClearance()
   const services = useServices()
   const navigation = useNavigation()
   const [unreadableFileName, setUnreadableFileName] = useState<string | null>(null)
@@ -52,7 +54,10 @@ export function PictureViewer({ person, field }: { person: Person; field: Pictur
           message={t("pictures.missingMessage")}
         />
       )}
-      <View className="w-full max-w-2xl flex-row gap-3 self-center p-4">
+      <View
+        className="w-full max-w-2xl flex-row gap-3 self-center p-4"
+        onLayout={handleFooterLayout}
+      >
         {!!fileName && (
           <Button
             className="flex-1"

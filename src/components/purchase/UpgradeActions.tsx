@@ -1,8 +1,8 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import { Button } from "@/components/ui/Button"
+import { ScreenFooter } from "@/components/ui/ScreenFooter"
 import { usePendingPurchaseStore, type PurchaseOutcome } from "@/lib/purchase/actions"
 
 import { OutcomeBanner } from "./OutcomeBanner"
@@ -30,7 +30,7 @@ export function UpgradeActions() {
 
   const shownOutcome = getShownOutcome()
   return (
-    <View className="gap-2 px-4 pb-2 pt-2">
+    <ScreenFooter className="gap-2 pb-2">
       {shownOutcome && <OutcomeBanner outcome={shownOutcome} />}
       {price.status === "unavailable" ? (
         <Button variant="raised" label={t("common.retry")} onPress={retryPrice} />
@@ -56,6 +56,6 @@ export function UpgradeActions() {
         disabled={activeRequest === "buy"}
         onPress={() => void startRequest("restore")}
       />
-    </View>
+    </ScreenFooter>
   )
 }

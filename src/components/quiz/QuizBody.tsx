@@ -48,7 +48,7 @@ export function QuizBody({ quiz, showsProgress = false, onDone }: QuizBodyProps)
       {card && entry ? (
         <ScrollView
           className="flex-1"
-          contentContainerClassName="grow gap-4 px-4 pb-4"
+          contentContainerClassName="grow gap-4 px-4"
           alwaysBounceVertical={false}
         >
           <View className="flex-row items-center gap-3">

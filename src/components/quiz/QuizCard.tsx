@@ -4,6 +4,7 @@ import { View } from "react-native"
 
 import { announceText } from "@/components/ui/announceText"
 import { Button } from "@/components/ui/Button"
+import { useToastClearance } from "@/components/ui/toast/toastClearance"
 import { useNow } from "@/hooks/useNow"
 import { useServices } from "@/hooks/useServices"
 import type { PersonEntry } from "@/lib/people/entries"
@@ -32,6 +33,7 @@ export function QuizCard({
   onAnswer,
 }: QuizCardProps) {
   const { t } = useTranslation()
+  const handleFooterLayout = useToastClearance()
   const { haptics } = useServices()
   const now = useNow()
   const { person } = entry
@@ -65,7 +67,7 @@ export function QuizCard({
           back={<CardBack person={person} stat={stat} onPress={flipCard} />}
         />
       </View>
-      <View className="min-h-[62px] flex-row gap-3">
+      <View className="min-h-[78px] flex-row gap-3 pb-4" onLayout={handleFooterLayout}>
         {isRevealed ? (
           <>
             <Button

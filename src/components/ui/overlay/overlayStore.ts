@@ -27,10 +27,6 @@ let lastOverlayId = 0
  */
 export const useOverlayStore = create<{ overlays: Overlay[] }>(() => ({ overlays: [] }))
 
-export function selectIsOverlayOpen({ overlays }: { overlays: Overlay[] }) {
-  return overlays.some(overlay => !overlay.isClosing)
-}
-
 /** Shows a `Sheet` or `Dialog` over the current screen. `element` is not rendered again with new props. */
 export function openOverlay(element: ReactNode, options: OverlayOptions = {}) {
   const routeKey = navigationRef.getRootState()?.routes.at(-1)?.key

@@ -1,21 +1,32 @@
 import Check from "lucide-react-native/icons/check"
 import CircleAlert from "lucide-react-native/icons/circle-alert"
+import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast, { type ToastConfig } from "react-native-toast-message"
 
+import { useKeyboardHeight } from "@/hooks/useKeyboardHeight"
+
 import { Icon } from "../Icon"
-import { selectIsOverlayOpen, useOverlayStore } from "../overlay/overlayStore"
 import { Text } from "../Text"
-import { hideToast, reportFailure, type ToastContent } from "./showToast"
-import { useBottomClearance } from "./useBottomClearance"
+import {
+  hideToast,
+  positionToast,
+  reportFailure,
+  type ScheduledToast,
+  type ToastContent,
+} from "./showToast"
+import { useFooterHeight } from "./toastClearance"
+import { useIsOverlayVisible } from "./visibleOverlay"
+
+const GAP = 12
 
 const TOAST_CONFIG: ToastConfig = {
   info: ({ isVisible, position, props }) => {
     if (!isVisible) return null
-    const content = props as ToastContent
-    return position === "top" ? <ToastView {...content} /> : <BottomToast {...content} />
+    const toast = props as ScheduledToast
+    return position === "top" ? <TopToast toast={toast} /> : <BottomToast toast={toast} />
   },
 }
 
@@ -26,19 +37,33 @@ export function ToastHost() {
       config={TOAST_CONFIG}
       topOffset={insets.top + 8}
       bottomOffset={insets.bottom}
-      keyboardOffset={0}
+      // The library avoids the keyboard on iOS only. `BottomToast` does on both platforms.
+      avoidKeyboard={false}
     />
   )
 }
 
-/** Follows the current screen's controls, and is hidden while a later sheet or dialog is open. */
-function BottomToast(content: ToastContent) {
-  const clearance = useBottomClearance()
-  const isOverlayOpen = useOverlayStore(selectIsOverlayOpen)
-  if (isOverlayOpen) return null
+/** Moves to the bottom when its sheet or dialog closes, because it would cover the Back button. */
+function TopToast({ toast }: { toast: ScheduledToast }) {
+  const isOverlayVisible = useIsOverlayVisible()
+  useEffect(() => {
+    if (!isOverlayVisible) positionToast(toast, "bottom")
+  }, [isOverlayVisible, toast])
+  return <ToastView {...toast} />
+}
+
+/** Stays above the screen's footer and the keyboard, and is hidden while a later overlay is open. */
+function BottomToast({ toast }: { toast: ScheduledToast }) {
+  const insets = useSafeAreaInsets()
+  const footerHeight = useFooterHeight()
+  const keyboardHeight = useKeyboardHeight()
+  const isOverlayVisible = useIsOverlayVisible()
+  if (isOverlayVisible) return null
+
+  const marginBottom = Math.max(footerHeight, keyboardHeight - insets.bottom) + GAP
   return (
-    <View className="w-full items-center" style={{ marginBottom: clearance }}>
-      <ToastView {...content} />
+    <View testID="bottom-toast" className="w-full items-center" style={{ marginBottom }}>
+      <ToastView {...toast} />
     </View>
   )
 }

@@ -1,10 +1,9 @@
-import { Keyboard } from "react-native"
 import Toast from "react-native-toast-message"
 
-import { announceText } from "../announceText"
 import { i18n } from "@/lib/i18n"
 
-import { selectIsOverlayOpen, useOverlayStore } from "../overlay/overlayStore"
+import { announceText } from "../announceText"
+import { isOverlayVisible } from "./visibleOverlay"
 
 export type ToastContent = {
   message: string
@@ -12,20 +11,26 @@ export type ToastContent = {
   onUndo?: () => Promise<unknown>
 }
 
+export type ScheduledToast = ToastContent & { expiresAt: number }
+
 const CONFIRMATION_DURATION_MS = 2500
 export const UNDO_DURATION_MS = 7000
 
 /** Replaces the current toast. */
 export function showToast(content: ToastContent) {
-  const isOverlayOpen = selectIsOverlayOpen(useOverlayStore.getState())
+  const durationMs = content.onUndo || content.isError ? UNDO_DURATION_MS : CONFIRMATION_DURATION_MS
   announceText(content.message)
-  Toast.show({
-    type: "info",
-    props: content,
-    // At the bottom it would cover a sheet's buttons, or be behind Android's keyboard.
-    position: isOverlayOpen || Keyboard.isVisible() ? "top" : "bottom",
-    visibilityTime: content.onUndo || content.isError ? UNDO_DURATION_MS : CONFIRMATION_DURATION_MS,
-  })
+  // At the bottom it would cover a sheet's buttons.
+  positionToast(
+    { ...content, expiresAt: Date.now() + durationMs },
+    isOverlayVisible() ? "top" : "bottom"
+  )
+}
+
+/** Shows `toast` at `position` until its `expiresAt`, so that moving it does not extend an Undo. */
+export function positionToast(toast: ScheduledToast, position: "top" | "bottom") {
+  const visibilityTime = Math.max(1, toast.expiresAt - Date.now())
+  Toast.show({ type: "info", props: toast, position, visibilityTime })
 }
 
 export function hideToast() {
