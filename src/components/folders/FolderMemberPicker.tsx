@@ -8,6 +8,7 @@ import { PeopleList } from "@/components/people/PeopleList"
 import { SelectionHeader } from "@/components/people/SelectionHeader"
 import type { SelectionState } from "@/components/people/usePeopleSelection"
 import { Button } from "@/components/ui/Button"
+import { ScreenFooter } from "@/components/ui/ScreenFooter"
 import { SearchField } from "@/components/ui/SearchField"
 import { Text } from "@/components/ui/Text"
 import { useServices } from "@/hooks/useServices"
@@ -52,13 +53,14 @@ export function FolderMemberPicker({ folder, candidates, selection }: FolderMemb
       )}
       <PeopleList sections={[{ title: null, entries: matches }]} selection={selection} />
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <Button
-          variant="raised"
-          className="mx-4 mb-3 mt-2"
-          label={t("folders.addToNamed", { name: folder.name })}
-          disabled={selectedPeople.length === 0}
-          onPress={addSelectedPeople}
-        />
+        <ScreenFooter>
+          <Button
+            variant="raised"
+            label={t("folders.addToNamed", { name: folder.name })}
+            disabled={selectedPeople.length === 0}
+            onPress={addSelectedPeople}
+          />
+        </ScreenFooter>
       </KeyboardStickyView>
     </>
   )
