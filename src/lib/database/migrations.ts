@@ -101,4 +101,5 @@ export const MIGRATIONS = [
     value TEXT NOT NULL
   );
   `,
+  `CREATE INDEX peopleByMetAt ON people (metAt DESC)`,
 ]

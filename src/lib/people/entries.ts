@@ -26,10 +26,15 @@ const NO_ENCOUNTERS: Encounter[] = []
 
 const entryCache = new WeakMap<Person, PersonEntry>()
 
-const groupEncounters = memoizeOne(
-  (encounters: Records["encounters"]) =>
+const encounterGroupCache = new WeakMap<Records["encounters"], Map<string, Encounter[]>>()
+
+function groupEncounters(encounters: Records["encounters"]) {
+  const groups =
+    encounterGroupCache.get(encounters) ??
     new Map(Object.entries(groupBy([...encounters.values()], encounter => encounter.personId)))
-)
+  encounterGroupCache.set(encounters, groups)
+  return groups
+}
 
 function getPlace(records: EntryRecords, placeId: string | null) {
   return placeId === null ? null : (records.places.get(placeId) ?? null)
@@ -66,24 +71,26 @@ function getEntry(person: Person, records: EntryRecords, encounters = NO_ENCOUNT
   return entry
 }
 
-const sortEntries = memoizeOne(
+/** The people of `records`, most recently met first. */
+export function joinEntries(records: EntryRecords) {
+  const encountersByPerson = groupEncounters(records.encounters)
+  return Array.from(records.people.values(), person =>
+    getEntry(person, records, encountersByPerson.get(person.id))
+  ).sort((first, second) => second.meetings[0].metAt - first.meetings[0].metAt)
+}
+
+const joinStoredEntries = memoizeOne(
   (
     people: Records["people"],
     places: Records["places"],
     folders: Records["folders"],
     encounters: Records["encounters"]
-  ) => {
-    const records = { people, places, folders, encounters }
-    const encountersByPerson = groupEncounters(encounters)
-    return Array.from(people.values(), person =>
-      getEntry(person, records, encountersByPerson.get(person.id))
-    ).sort((first, second) => second.meetings[0].metAt - first.meetings[0].metAt)
-  }
+  ) => joinEntries({ people, places, folders, encounters })
 )
 
-/** Everyone, most recently met first. */
+/** `joinEntries` for the store. The array is reused while none of the four tables changes. */
 export function selectEntries({ people, places, folders, encounters }: EntryRecords) {
-  return sortEntries(people, places, folders, encounters)
+  return joinStoredEntries(people, places, folders, encounters)
 }
 
 export function selectEntry(records: EntryRecords, personId: string) {

@@ -3,6 +3,7 @@ import { selectEntries } from "@/lib/people/entries"
 import { buildPerson } from "@dev/samples/buildPerson"
 import { generateRecords } from "@dev/samples/generateRecords"
 import { FakeDatabase } from "@test/fakes/FakeDatabase"
+import { DATABASE_V1_BYTES } from "@test/fixtures/backups"
 import { createTestServices } from "@test/support/createTestServices"
 import { listStored, seedRecords } from "@test/support/seed"
 
@@ -57,9 +58,14 @@ test("a read waits for the write before it", async () => {
   expect(await readRecords(services, reader => reader.count("people"))).toBe(1)
 })
 
-test("the first page starts with the same people as the full list", async () => {
+const metTogether = generated.people.map(person => ({ ...person, metAt: Date.UTC(2028, 0, 1) }))
+
+test.each([
+  ["different times", generated.people],
+  ["one time", metTogether],
+])("the first page starts as the full list does, with people met at %s", async (_, people) => {
   const services = await createTestServices()
-  await seedRecords(services, generated)
+  await seedRecords(services, { ...generated, people })
   const getLeadingIds = () =>
     selectEntries(useRecordStore.getState())
       .slice(0, 30)
@@ -71,7 +77,30 @@ test("the first page starts with the same people as the full list", async () => 
   expect(firstPageIds).toEqual(getLeadingIds())
 })
 
+test("the first page is read without scanning the people table", async () => {
+  const services = await createTestServices()
+  await seedRecords(services, generated)
+  const query = jest.spyOn(services.database, "query")
+  await loadFirstPage(services)
+  const [[sql, parameters]] = query.mock.calls
+
+  const plan = await services.database.query(`EXPLAIN QUERY PLAN ${sql}`, parameters)
+
+  expect(plan).toContainEqual(
+    expect.objectContaining({ detail: "SCAN people USING INDEX peopleByMetAt" })
+  )
+})
+
 describe("migrations", () => {
+  test("the version 1 database reaches the current version", async () => {
+    const database = await FakeDatabase.open(DATABASE_V1_BYTES)
+
+    expect(await listStored({ database }, "people")).toHaveLength(5)
+    expect(await database.query("PRAGMA user_version", [])).toEqual([
+      { user_version: MIGRATIONS.length },
+    ])
+  })
+
   test("a failed migration leaves no table and no version", async () => {
     const services = await createTestServices()
     services.database.shouldFail = sql => sql === "COMMIT"
