@@ -4,7 +4,7 @@ import { View } from "react-native"
 import { PeopleBrowser } from "@/components/people/PeopleBrowser"
 import { PersonDetail } from "@/components/person/PersonDetail"
 import { Screen } from "@/components/ui/Screen"
-import { useIsWideLayout } from "@/hooks/useIsWideLayout"
+import { LIST_PANE_WIDTH, useIsWideLayout } from "@/hooks/useIsWideLayout"
 import { DetailPaneContext } from "@/hooks/useOpenPerson"
 import { selectEntries, selectEntry } from "@/lib/people/entries"
 import { useRecordStore } from "@/lib/records/store"
@@ -22,7 +22,7 @@ export function PeopleScreen() {
     <Screen isFullWidth={!!detailEntry}>
       <DetailPaneContext value={detailId ? { personId: detailId, showPerson: setChosenId } : null}>
         <View className="flex-1 flex-row">
-          <View className={detailEntry ? "w-[380px]" : "flex-1"}>
+          <View style={detailEntry ? { width: LIST_PANE_WIDTH } : { flex: 1 }}>
             <PeopleBrowser />
           </View>
           {detailEntry && (

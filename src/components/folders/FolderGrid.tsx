@@ -1,12 +1,12 @@
 import { clamp } from "es-toolkit/math/clamp"
 import Plus from "lucide-react-native/icons/plus"
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { FlatList, Pressable, useWindowDimensions, View } from "react-native"
 
 import { SHORT_LIST_PROPS } from "@/components/people/listProps"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
+import { LIST_PANE_WIDTH, useIsWideLayout } from "@/hooks/useIsWideLayout"
 import type { FolderGroup } from "@/lib/folders/selectors"
 
 import { FolderCard } from "./FolderCard"
@@ -39,33 +39,30 @@ export function FolderGrid({
   groups: FolderGroup[]
   isSearching: boolean
 }) {
-  const { fontScale } = useWindowDimensions()
-  const [width, setWidth] = useState(0)
+  const { width: windowWidth, fontScale } = useWindowDimensions()
+  // Measuring the width instead would delay the cards by a layout pass.
+  const width = useIsWideLayout() ? LIST_PANE_WIDTH : windowWidth
   const columnCount = clamp(Math.floor(width / fontScale / MIN_COLUMN_WIDTH), 1, MAX_COLUMN_COUNT)
   const items: (FolderGroup | "new")[] = isSearching ? groups : [...groups, "new"]
 
   return (
-    <View className="flex-1" onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      {width > 0 && (
-        <FlatList
-          // FlatList cannot change numColumns while mounted.
-          key={columnCount}
-          {...SHORT_LIST_PROPS}
-          contentContainerStyle={CONTENT_STYLE}
-          data={items}
-          numColumns={columnCount}
-          keyExtractor={item => (item === "new" ? item : item.folder.id)}
-          renderItem={({ item }) => (
-            <View className="flex-row px-1.5 pb-3" style={{ width: `${100 / columnCount}%` }}>
-              {item === "new" ? (
-                <NewFolderCard />
-              ) : (
-                <FolderCard group={item} isSearching={isSearching} />
-              )}
-            </View>
+    <FlatList
+      // FlatList cannot change numColumns while mounted.
+      key={columnCount}
+      {...SHORT_LIST_PROPS}
+      contentContainerStyle={CONTENT_STYLE}
+      data={items}
+      numColumns={columnCount}
+      keyExtractor={item => (item === "new" ? item : item.folder.id)}
+      renderItem={({ item }) => (
+        <View className="flex-row px-1.5 pb-3" style={{ width: `${100 / columnCount}%` }}>
+          {item === "new" ? (
+            <NewFolderCard />
+          ) : (
+            <FolderCard group={item} isSearching={isSearching} />
           )}
-        />
+        </View>
       )}
-    </View>
+    />
   )
 }
