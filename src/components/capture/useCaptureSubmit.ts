@@ -1,4 +1,4 @@
-import { useRef, useState } from "react"
+import { useEffect, useRef, useState } from "react"
 import type { UseFormReturn } from "react-hook-form"
 
 import { useRetryAfterUpgrade } from "@/hooks/useRetryAfterUpgrade"
@@ -8,12 +8,15 @@ import { saveCapture } from "@/lib/capture/saveCapture"
 import { hasPictureConflict, saveCaptureAsEncounter } from "@/lib/capture/saveCaptureAsEncounter"
 import type { CaptureSession } from "@/lib/capture/session"
 import { selectEntries } from "@/lib/people/entries"
-import { findNamesakes } from "@/lib/people/search"
+import { findNamesakes, prepareNamesakeSearch } from "@/lib/people/search"
 import { FreeLimitError } from "@/lib/purchase/freeLimit"
-import { waitForRecords } from "@/lib/records/store"
+import { useRecordStore, waitForRecords } from "@/lib/records/store"
 import type { Person } from "@/lib/records/types"
 
 import { askAboutNamesakes, askToReplacePictures } from "./askAboutNamesakes"
+
+/** Long enough for the sheet to open, and shorter than typing a name takes. */
+const PREPARATION_DELAY_MS = 300
 
 type SubmitCallbacks = {
   onSaved: (values: CaptureValues, addsNext: boolean) => void
@@ -32,6 +35,14 @@ export function useCaptureSubmit(
   const addsNextAfterUpgrade = useRef(false)
   const acceptedNamesake = useRef<string>(null)
   const openUpgrade = useRetryAfterUpgrade(() => submit(addsNextAfterUpgrade.current))
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () => prepareNamesakeSearch(selectEntries(useRecordStore.getState())),
+      PREPARATION_DELAY_MS
+    )
+    return () => clearTimeout(timer)
+  }, [])
 
   async function saveAsEncounter(person: Person, values: CaptureValues, addsNext: boolean) {
     const replacesPictures =

@@ -1,6 +1,5 @@
 import { EMPTY_PLACE_DETAILS, type PlaceDetails } from "@/lib/places/placeDetails"
-import { useEntitlementStore } from "@/lib/purchase/entitlement"
-import { countRemainingSlots, FreeLimitError } from "@/lib/purchase/freeLimit"
+import { FreeLimitError, readRemainingSlots } from "@/lib/purchase/freeLimit"
 import { writeRecords } from "@/lib/records/access"
 import type { RecordWriter } from "@/lib/records/RecordWriter"
 import type { Person, Place, ReminderPlan } from "@/lib/records/types"
@@ -16,8 +15,7 @@ export type NewPerson = Pick<Person, "name"> &
 /** Saves people added on this device, all or none. Throws `FreeLimitError` past the limit. */
 export async function addPeople(services: Services, newPeople: NewPerson[]) {
   const people = await writeRecords(services, async writer => {
-    const { unlimited } = useEntitlementStore.getState()
-    const remainingCount = countRemainingSlots(await writer.count("people"), unlimited)
+    const remainingCount = await readRemainingSlots(writer)
     if (newPeople.length > remainingCount) {
       throw new FreeLimitError(newPeople.length, remainingCount)
     }
@@ -37,7 +35,9 @@ export async function insertPeople(
   const { host, clock } = services
   const now = clock.getNow()
   const { defaultOffsetsMin, defaultMode } = useSettingsStore.getState()
-  const existingFolderIds = new Set((await writer.list("folders")).map(folder => folder.id))
+  const chosenFolderIds = newPeople.flatMap(person => person.folderIds ?? [])
+  const folders = await writer.listWhere("folders", "id", chosenFolderIds)
+  const existingFolderIds = new Set(folders.map(folder => folder.id))
   const people: Person[] = []
   const places: Place[] = []
   const reminderPlans: ReminderPlan[] = []

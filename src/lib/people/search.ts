@@ -51,8 +51,14 @@ export function searchEntries(entries: PersonEntry[], query: string) {
   return orderedMatches.map(({ entry }) => entry)
 }
 
+/** Normalises the names of `entries`. Calling it early takes that work off the first save. */
+export const prepareNamesakeSearch = memoizeOne((entries: PersonEntry[]) =>
+  entries.map(getNormalizedName)
+)
+
 /** Entries whose name equals `name`, ignoring case, accents and spacing. */
 export function findNamesakes(entries: PersonEntry[], name: string) {
   const normalizedName = normalizeText(name)
-  return entries.filter(entry => getNormalizedName(entry) === normalizedName)
+  const names = prepareNamesakeSearch(entries)
+  return entries.filter((_, index) => names[index] === normalizedName)
 }

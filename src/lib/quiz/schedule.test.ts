@@ -1,7 +1,7 @@
 import type { QuizResult, QuizStat } from "@/lib/records/types"
 import { DAY_MS, HOUR_MS } from "@/lib/time/durations"
 
-import { applyAnswer, isDue } from "./schedule"
+import { applyAnswer, countDuePeople, isDue } from "./schedule"
 
 const NOW = Date.UTC(2027, 0, 13)
 
@@ -95,4 +95,13 @@ test("an answer older than the stat does not move updatedAt back", () => {
   const stat = buildStat({ updatedAt: NOW + HOUR_MS })
 
   expect(applyAnswer(stat, buildAnswer("missed")).updatedAt).toBe(NOW + HOUR_MS)
+})
+
+test("the due count has people without a stat and leaves out those due later", () => {
+  const quizStats = new Map([
+    ["dana", buildStat({ nextDueAt: NOW })],
+    ["teo", buildStat({ personId: "teo", nextDueAt: NOW + 1 })],
+  ])
+
+  expect(countDuePeople(5, quizStats, NOW)).toBe(4)
 })

@@ -1,4 +1,4 @@
-import type { QuizResult, QuizStat } from "@/lib/records/types"
+import type { QuizResult, QuizStat, Records } from "@/lib/records/types"
 import { DAY_MS, HOUR_MS } from "@/lib/time/durations"
 
 /** The streak from which a person counts as known. */
@@ -20,6 +20,15 @@ type Answer = {
 
 export function isDue(stat: QuizStat | undefined, now: number) {
   return !stat || stat.nextDueAt === null || stat.nextDueAt <= now
+}
+
+/** Visits only the stats, because a person without one is due. */
+export function countDuePeople(personCount: number, quizStats: Records["quizStats"], now: number) {
+  let dueCount = personCount
+  quizStats.forEach(stat => {
+    if (!isDue(stat, now)) dueCount--
+  })
+  return dueCount
 }
 
 /** The interval that "got" sets on a due card. */

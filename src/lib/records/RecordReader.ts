@@ -13,11 +13,12 @@ export class RecordReader {
   }
 
   /** Lists the records whose `column` is one of `values`. */
-  listWhere<Table extends TableName>(
+  async listWhere<Table extends TableName>(
     table: Table,
     column: keyof RecordTypes[Table] & string,
     values: (string | null)[]
   ) {
+    if (values.length === 0) return []
     const clause = `WHERE ${column} IN (SELECT value FROM json_each(?))`
     return this.list(table, clause, [JSON.stringify(values)])
   }

@@ -1,8 +1,7 @@
 import pLimit from "p-limit"
 import { createStore } from "zustand"
 
-import { useEntitlementStore } from "@/lib/purchase/entitlement"
-import { countRemainingSlots } from "@/lib/purchase/freeLimit"
+import { readRemainingSlots } from "@/lib/purchase/freeLimit"
 import { readRecords } from "@/lib/records/access"
 import { useSettingsStore } from "@/lib/settings/store"
 import type { Services } from "@/services"
@@ -32,9 +31,8 @@ function advanceSequence({ host }: Services) {
 function buildSnapshot(services: Services) {
   return readRecords(services, async (reader): Promise<Snapshot> => {
     const { lockEnabled, shareWithWatchWhenLocked, language } = useSettingsStore.getState()
-    const { unlimited } = useEntitlementStore.getState()
     const isListHidden = lockEnabled && !shareWithWatchWhenLocked
-    const remainingSlots = countRemainingSlots(await reader.count("people"), unlimited)
+    const remainingSlots = await readRemainingSlots(reader)
     return {
       version: PROTOCOL_VERSION,
       type: "snapshot",
