@@ -270,3 +270,15 @@ test("the tab lists a birthday in the next 30 days", async () => {
 
   expect(screen.getByRole("button", { name: "Teo, 2 February" })).toBeOnTheScreen()
 })
+
+test("a follow-up without a time notifies at 09:00 after a change of time zone", async () => {
+  setTimeZone("America/Los_Angeles")
+  const services = await renderWithFollowUps({ dueAt: toTimestamp("2027-01-20T09:00") })
+  setTimeZone("Asia/Tokyo")
+  await leaveAndReturn(services)
+  await advanceTime()
+
+  expect(await services.notifier.listPending()).toMatchObject([
+    { at: toTimestamp("2027-01-20T09:00") },
+  ])
+})

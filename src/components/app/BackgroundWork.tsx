@@ -6,6 +6,7 @@ import { useOrphanImageCleanup } from "@/hooks/useOrphanImageCleanup"
 import { usePurchaseSync } from "@/hooks/usePurchaseSync"
 import { useServices } from "@/hooks/useServices"
 import { useWatchSync } from "@/hooks/useWatchSync"
+import { localizeFollowUps } from "@/lib/followUps/actions"
 import { applyLanguage } from "@/lib/i18n"
 import { processNativeEvents } from "@/lib/launch/processNativeEvents"
 import { labelPendingPlaces } from "@/lib/places/labelPendingPlaces"
@@ -32,6 +33,8 @@ export function BackgroundWork() {
     () => services.network.subscribe(() => void labelPendingPlaces(services).catch(console.warn)),
     [services]
   )
+
+  useOnForeground(() => localizeFollowUps(services))
 
   // Android keeps the process alive when the system language changes.
   useOnForeground(() =>

@@ -1,9 +1,10 @@
 import { requirePerson } from "@/lib/people/updatePerson"
 import { writeRecords } from "@/lib/records/access"
+import { useRecordStore } from "@/lib/records/store"
 import type { FollowUp } from "@/lib/records/types"
 import type { Services } from "@/services"
 
-import { getSnoozedDueAt } from "./dueTimes"
+import { getLocalDueAt, getSnoozedDueAt } from "./dueTimes"
 import { followUpSchema } from "./schema"
 
 export type FollowUpFields = Omit<FollowUp, "state" | "updatedAt">
@@ -44,6 +45,20 @@ export function snoozeFollowUp(services: Services, id: string) {
     state: "snoozed",
     dueAt: getSnoozedDueAt(dueAt, now),
   }))
+}
+
+/** Applies `getLocalDueAt` after a change of time zone. The record store must be complete. */
+export async function localizeFollowUps(services: Services) {
+  const now = services.clock.getNow()
+  for (const followUp of useRecordStore.getState().followUps.values()) {
+    if (followUp.state === "done" || getLocalDueAt(followUp, now) === followUp.dueAt) continue
+    await writeRecords(services, async writer => {
+      const current = await writer.get("followUps", followUp.id)
+      // `updatedAt` stays, so that this never wins a merge against an edit by the user.
+      if (current)
+        await writer.put("followUps", [{ ...current, dueAt: getLocalDueAt(current, now) }])
+    })
+  }
 }
 
 export function deleteFollowUp(services: Services, id: string) {

@@ -1,6 +1,6 @@
 import { setTimeZone } from "@test/setup/setTimeZone"
 
-import { getSnoozedDueAt, isOverdue, suggestDueAt } from "./dueTimes"
+import { getLocalDueAt, getSnoozedDueAt, isOverdue, suggestDueAt } from "./dueTimes"
 
 const toTimestamp = (localTime: string) => new Date(localTime).getTime()
 
@@ -33,5 +33,51 @@ describe.each(["America/New_York", "Australia/Sydney"])("in %s", timeZone => {
       toTimestamp("2027-01-13T23:20")
     )
     expect(suggestion).toBe(toTimestamp("2027-01-13T23:59"))
+  })
+})
+
+describe("after a change of time zone", () => {
+  const TIME_ZONES = [
+    "Pacific/Honolulu",
+    "America/Los_Angeles",
+    "Europe/London",
+    "Asia/Kolkata",
+    "Pacific/Auckland",
+  ]
+
+  function getDueAtIn(timeZone: string) {
+    setTimeZone(timeZone)
+    return toTimestamp("2027-01-20T09:00")
+  }
+
+  test.each(TIME_ZONES.flatMap(from => TIME_ZONES.map(to => [from, to])))(
+    "a follow-up without a time from %s is at 09:00 on its date in %s",
+    (from, to) => {
+      const dueAt = getDueAtIn(from)
+      const expected = getDueAtIn(to)
+
+      expect(getLocalDueAt({ dueAt, hasTime: false }, 0)).toBe(expected)
+    }
+  )
+
+  test("a follow-up with a time keeps its moment", () => {
+    const dueAt = getDueAtIn("America/New_York")
+    setTimeZone("Europe/London")
+
+    expect(getLocalDueAt({ dueAt, hasTime: true }, 0)).toBe(dueAt)
+  })
+
+  test("a follow-up does not move into the past, where it would never notify", () => {
+    const dueAt = getDueAtIn("America/New_York")
+    const now = getDueAtIn("Europe/London")
+
+    expect(getLocalDueAt({ dueAt, hasTime: false }, now)).toBe(dueAt)
+  })
+
+  test("a follow-up that has notified does not move into the future", () => {
+    const dueAt = getDueAtIn("Europe/London")
+    setTimeZone("America/New_York")
+
+    expect(getLocalDueAt({ dueAt, hasTime: false }, dueAt)).toBe(dueAt)
   })
 })

@@ -2,14 +2,34 @@ import dayjs from "dayjs"
 
 import type { FollowUp } from "@/lib/records/types"
 import { countCalendarDays, type DateFormat } from "@/lib/time/dateFormat"
+import { HOUR_MS } from "@/lib/time/durations"
 
 export type DueTime = Pick<FollowUp, "dueAt" | "hasTime">
 
 const DEFAULT_HOUR = 9
 
+/** Added to 09:00 in any zone from UTC−10 to UTC+13, it gives a UTC time on the same date. */
+const UTC_DATE_SHIFT_MS = 4.5 * HOUR_MS
+
 /** 09:00 on the day of `timestamp`. */
 export function getDefaultDueAt(timestamp: number) {
   return +dayjs(timestamp).hour(DEFAULT_HOUR).startOf("hour")
+}
+
+/**
+ * Moves a follow-up without a time, saved as 09:00 in another time zone, to 09:00 local time on the
+ * same date. Returns `dueAt` if either time has passed, so that it notifies exactly once.
+ */
+export function getLocalDueAt({ dueAt, hasTime }: DueTime, now: number) {
+  if (hasTime || dueAt <= now || dueAt === getDefaultDueAt(dueAt)) return dueAt
+  const date = new Date(dueAt + UTC_DATE_SHIFT_MS)
+  const localDueAt = +new Date(
+    date.getUTCFullYear(),
+    date.getUTCMonth(),
+    date.getUTCDate(),
+    DEFAULT_HOUR
+  )
+  return localDueAt > now ? localDueAt : dueAt
 }
 
 /** The local time of day of `dueAt`, `dayCount` calendar days after the day of `origin`. */
