@@ -96,6 +96,11 @@ const ACCESSIBILITY_SYNTAX = [
     [...LABEL_PROPS, "alt"],
     "An image needs an accessibilityLabel, or aria-hidden if it is decorative."
   ),
+  {
+    selector:
+      "JSXOpeningElement[name.name='View']:has(> JSXAttribute[name.name=/^(onAccessibilityEscape|aria-live)$/]):not(:has(> JSXAttribute[name.name='collapsable']))",
+    message: "Add collapsable={false}. A flattened View is not the native parent of its children.",
+  },
 ]
 
 // One code path for every environment

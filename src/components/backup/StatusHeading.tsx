@@ -9,7 +9,7 @@ type StatusHeadingProps = { icon: IconComponent; hue: Hue; title: string; messag
 
 export function StatusHeading({ icon, hue, title, message }: StatusHeadingProps) {
   return (
-    <View aria-live="polite" className="items-center gap-2 px-2 py-3">
+    <View aria-live="polite" collapsable={false} className="items-center gap-2 px-2 py-3">
       <IconTile icon={icon} hue={hue} size={64} />
       <Text role="heading" variant="heading" className="mt-2 text-center">
         {title}

@@ -56,7 +56,7 @@ export function AgendaList({ items }: { items: AgendaItem[] }) {
   }
 
   return (
-    <View className="flex-1" style={{ pointerEvents }}>
+    <View collapsable={false} className="flex-1" style={{ pointerEvents }}>
       <FlashList
         ref={listRef}
         data={items}

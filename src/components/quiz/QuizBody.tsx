@@ -44,7 +44,7 @@ export function QuizBody({ quiz, showsProgress = false, onDone }: QuizBodyProps)
   }
 
   return (
-    <View className="flex-1" style={{ pointerEvents }}>
+    <View collapsable={false} className="flex-1" style={{ pointerEvents }}>
       {card && entry ? (
         <ScrollView
           className="flex-1"

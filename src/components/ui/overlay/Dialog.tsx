@@ -23,6 +23,7 @@ export function Dialog({ title, message, actions, children }: DialogProps) {
           role="alertdialog"
           aria-label={title}
           onAccessibilityEscape={close}
+          collapsable={false}
           className="my-5 w-full max-w-sm shrink rounded-sheet bg-card p-5"
         >
           <ScrollView className="shrink grow-0" contentContainerClassName="gap-2">

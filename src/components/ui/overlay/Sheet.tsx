@@ -73,6 +73,7 @@ export function Sheet({ title, isTitleHidden, footer, hasUnsavedChanges, childre
             role="dialog"
             aria-label={title}
             onAccessibilityEscape={requestClose}
+            collapsable={false}
             style={{
               maxHeight: window.height - insets.top - TOP_CLEARANCE,
               paddingBottom: Math.max(keyboardHeight, insets.bottom),
