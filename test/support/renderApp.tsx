@@ -44,8 +44,13 @@ export async function restartApp(services: TestServices) {
   return renderApp(services)
 }
 
+/** iOS has no trait for a tab or a menu item, so both are buttons there. */
+function toPlatformRole(role: string) {
+  return Platform.OS === "ios" && ["tab", "menuitem"].includes(role) ? "button" : role
+}
+
 export async function press(name: string | RegExp, role = "button") {
-  await fireEvent.press(screen.getByRole(role, { name }))
+  await fireEvent.press(screen.getByRole(toPlatformRole(role), { name }))
   await advanceTime()
 }
 
@@ -55,8 +60,7 @@ export async function typeInto(label: string, text: string) {
 }
 
 export function getTab(name: string | RegExp) {
-  const role = Platform.OS === "ios" ? "button" : "tab"
-  return within(screen.getByTestId("tabBar")).getByRole(role, { name })
+  return within(screen.getByTestId("tabBar")).getByRole(toPlatformRole("tab"), { name })
 }
 
 export async function openTab(label: string) {

@@ -1,7 +1,7 @@
 import Check from "lucide-react-native/icons/check"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import type { ReactNode } from "react"
-import { Pressable, View } from "react-native"
+import { Platform, Pressable, View } from "react-native"
 
 import type { Hue } from "@/lib/theme/hues"
 import { mergeClasses } from "@/lib/theme/mergeClasses"
@@ -65,7 +65,8 @@ export function ListRow({
       <View className="mx-3.5 h-px bg-border" />
       {onPress ? (
         <Pressable
-          role={role}
+          // iOS has no trait for a menu item, which VoiceOver would read as plain text.
+          role={role === "menuitem" && Platform.OS === "ios" ? "button" : role}
           aria-label={value ? `${label}, ${value}` : label}
           accessibilityHint={description}
           aria-checked={isChecked}
