@@ -2,6 +2,7 @@ import type { Page } from "playwright-core"
 
 import { loadSamples, press, typeInto } from "../support/actions"
 import type { Scene } from "../support/scenes"
+import { t } from "../support/text"
 
 const PASTED_TEXT = `1. Ana Costa - front row, red glasses
 2. Ben Okoro
@@ -13,14 +14,14 @@ const PASTED_TEXT = `1. Ana Costa - front row, red glasses
 
 async function openAddList(page: Page) {
   await loadSamples(page)
-  await press(page, "More actions")
-  await press(page, "Add a list", "menuitem")
+  await press(page, t("browse.menu"))
+  await press(page, t("addList.title"), "menuitem")
 }
 
 async function openPreview(page: Page) {
   await openAddList(page)
-  await typeInto(page, "Names", PASTED_TEXT)
-  await press(page, "Preview")
+  await typeInto(page, t("addList.names"), PASTED_TEXT)
+  await press(page, t("addList.preview"))
 }
 
 export const scenes: Scene[] = [
@@ -29,26 +30,35 @@ export const scenes: Scene[] = [
     name: "add-list-too-many-lines",
     async run(page) {
       await openAddList(page)
-      await typeInto(page, "Names", "Ana Costa\n".repeat(1001))
-      await press(page, "Preview")
+      await typeInto(page, t("addList.names"), "Ana Costa\n".repeat(1001))
+      await press(page, t("addList.preview"))
     },
   },
   { name: "add-list-preview", run: openPreview },
   {
+    name: "add-list-save-failure",
+    async run(page) {
+      await openPreview(page)
+      await page.evaluate(() => window.namepeg.services.database.execute("PRAGMA query_only = ON"))
+      await press(page, t("addList.save", { count: 6 }))
+      await page.getByText(t("common.saveFailed")).waitFor()
+    },
+  },
+  {
     name: "add-list-saved",
     async run(page) {
       await openPreview(page)
-      await press(page, "Add 6 people")
+      await press(page, t("addList.save", { count: 6 }))
     },
   },
   {
     name: "add-list-cues-needed",
     async run(page) {
       await openAddList(page)
-      await typeInto(page, "Names", "Ana, Ben, Chloé, Dev, Emil, Femi")
-      await press(page, "Preview")
-      await press(page, "Add 6 people")
-      await press(page, "Quiz me now")
+      await typeInto(page, t("addList.names"), "Ana, Ben, Chloé, Dev, Emil, Femi")
+      await press(page, t("addList.preview"))
+      await press(page, t("addList.save", { count: 6 }))
+      await press(page, t("addList.quiz"))
     },
   },
 ]

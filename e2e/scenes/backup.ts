@@ -4,23 +4,24 @@ import type { Page } from "playwright-core"
 
 import { loadSamples, openTab, press, waitForApp } from "../support/actions"
 import type { Scene } from "../support/scenes"
+import { createRowPattern, t } from "../support/text"
 
 const BACKUP_TEXT = readFileSync(path.join(__dirname, "../../test/fixtures/backup-v1.json"), "utf8")
 
 async function pressSettingsRow(page: Page, name: string | RegExp) {
-  await openTab(page, "Settings")
+  await openTab(page, t("tabs.Settings"))
   await press(page, name)
 }
 
 async function openBackup(page: Page) {
   await loadSamples(page)
-  await pressSettingsRow(page, /^Back up, /)
+  await pressSettingsRow(page, createRowPattern(t("backup.title")))
 }
 
 async function chooseFile(page: Page, text: string) {
-  await pressSettingsRow(page, "Restore")
+  await pressSettingsRow(page, t("restore.title"))
   const fileChooser = page.waitForEvent("filechooser")
-  await press(page, "Choose a file")
+  await press(page, t("restore.chooseFile"))
   const file = { name: "backup.json", mimeType: "application/json", buffer: Buffer.from(text) }
   await (await fileChooser).setFiles(file)
 }
@@ -28,7 +29,7 @@ async function chooseFile(page: Page, text: string) {
 async function previewBackup(page: Page) {
   await loadSamples(page)
   await chooseFile(page, BACKUP_TEXT)
-  await page.getByText(/^Backup from/).waitFor()
+  await page.getByText(t("restore.explanations.merge")).waitFor()
 }
 
 /** Makes a method of a service wait forever, which holds a task at its progress bar. */
@@ -43,7 +44,7 @@ export const scenes: Scene[] = [
   {
     name: "backup-empty",
     async run(page) {
-      await pressSettingsRow(page, /^Back up, /)
+      await pressSettingsRow(page, createRowPattern(t("backup.title")))
     },
   },
   {
@@ -51,7 +52,7 @@ export const scenes: Scene[] = [
     async run(page) {
       await openBackup(page)
       await blockMethod(page, "imageStore", "readBase64")
-      await press(page, "Back up now")
+      await press(page, t("backup.start"))
       await page.getByRole("progressbar").waitFor()
     },
   },
@@ -59,8 +60,8 @@ export const scenes: Scene[] = [
     name: "backup-shared",
     async run(page) {
       await openBackup(page)
-      await press(page, "Back up now")
-      await page.getByText("Back up again", { exact: true }).waitFor()
+      await press(page, t("backup.start"))
+      await page.getByText(t("backup.startAgain"), { exact: true }).waitFor()
     },
   },
   {
@@ -68,8 +69,8 @@ export const scenes: Scene[] = [
     async run(page) {
       await openBackup(page)
       await page.evaluate(() => void (window.namepeg.services.documentTransfer.isFull = true))
-      await press(page, "Back up now")
-      await page.getByText("The backup couldn’t be made").waitFor()
+      await press(page, t("backup.start"))
+      await page.getByText(t("backup.failure.title")).waitFor()
     },
   },
   {
@@ -77,10 +78,10 @@ export const scenes: Scene[] = [
     async run(page) {
       await waitForApp(page)
       await page.evaluate(() => window.namepeg.loadGenerated(12))
-      await page.getByText("12 new people aren’t backed up.").waitFor()
+      await page.getByText(t("backup.suggestion.newPeople", { count: 12 })).waitFor()
     },
   },
-  { name: "restore", run: page => pressSettingsRow(page, "Restore") },
+  { name: "restore", run: page => pressSettingsRow(page, t("restore.title")) },
   {
     name: "restore-reading",
     async run(page) {
@@ -94,37 +95,37 @@ export const scenes: Scene[] = [
     name: "restore-replace",
     async run(page) {
       await previewBackup(page)
-      await press(page, "Replace", "radio")
+      await press(page, t("restore.modes.replace"), "radio")
     },
   },
   {
     name: "restore-replace-confirmation",
     async run(page) {
       await previewBackup(page)
-      await press(page, "Replace", "radio")
-      await press(page, "Replace")
+      await press(page, t("restore.modes.replace"), "radio")
+      await press(page, t("restore.modes.replace"))
     },
   },
   {
     name: "restore-done",
     async run(page) {
       await previewBackup(page)
-      await press(page, "Merge")
-      await page.getByText("Backup restored").waitFor()
+      await press(page, t("restore.modes.merge"))
+      await page.getByText(t("restore.done.title")).waitFor()
     },
   },
   {
     name: "restore-unreadable",
     async run(page) {
       await chooseFile(page, BACKUP_TEXT.slice(0, 900))
-      await page.getByText("This backup can't be read").waitFor()
+      await page.getByText(t("restore.unreadable")).waitFor()
     },
   },
   {
     name: "restore-newer",
     async run(page) {
       await chooseFile(page, '{"schemaVersion":2}')
-      await page.getByText("This backup needs a newer app").waitFor()
+      await page.getByText(t("restore.newerVersion.title")).waitFor()
     },
   },
   {
@@ -132,7 +133,7 @@ export const scenes: Scene[] = [
     async run(page) {
       await loadSamples(page)
       await blockMethod(page, "pdfRenderer", "render")
-      await pressSettingsRow(page, "Export PDF")
+      await pressSettingsRow(page, t("pdf.export"))
     },
   },
   {
@@ -140,8 +141,8 @@ export const scenes: Scene[] = [
     async run(page) {
       await loadSamples(page)
       await page.evaluate(() => void (window.namepeg.services.pdfRenderer.isFailing = true))
-      await pressSettingsRow(page, "Export PDF")
-      await page.getByText("The PDF couldn’t be made").waitFor()
+      await pressSettingsRow(page, t("pdf.export"))
+      await page.getByText(t("pdf.failure.title")).waitFor()
     },
   },
 ]

@@ -2,6 +2,7 @@ import type { Page } from "playwright-core"
 
 import { loadSamples, openPerson, press, typeInto, waitForApp } from "../support/actions"
 import type { Scene } from "../support/scenes"
+import { createPrefixPattern, t } from "../support/text"
 
 type Step = (page: Page) => Promise<unknown>
 
@@ -41,114 +42,140 @@ const returnToCafe: Step = page =>
     appState.setStatus("active")
   })
 
+/** Which pins form a cluster depends on the size of the map. */
+const setPhoneViewport: Step = page => page.setViewportSize({ width: 390, height: 844 })
+
 async function loadGenerated(page: Page) {
   await waitForApp(page)
   await page.evaluate(() => window.namepeg.loadGenerated(300))
 }
 
-const folders = [loadSamples, showView("Folders")]
+const folders = [loadSamples, showView(t("browse.views.folders"))]
 const folder = [...folders, createPressStep(/^Neighbours, /)]
-const folderMenu = [...folder, createPressStep("More actions for Neighbours")]
+const folderMenu = [...folder, createPressStep(t("folders.actions", { name: "Neighbours" }))]
 const manager = [
   loadSamples,
-  createPressStep("More actions"),
-  createPressStep("Manage folders", "menuitem"),
+  createPressStep(t("browse.menu")),
+  createPressStep(t("folders.manage"), "menuitem"),
 ]
-const lisbonMap = [loadSamples, showView("Map"), createPressStep(/^Dana Whitfield and 8 others/)]
+const lisbonMap = [
+  setPhoneViewport,
+  loadSamples,
+  showView(t("browse.views.map")),
+  createPressStep(createPrefixPattern(t("map.cluster", { name: "Dana Whitfield", count: 8 }))),
+]
 const placeEditor = [
   loadSamples,
   showPerson("Dana Whitfield"),
-  createPressStep("Edit place: Café Lark"),
+  createPressStep(t("places.editNamed", { label: "Café Lark" })),
 ]
 
 export const scenes: Scene[] = [
-  createScene("people-menu", loadSamples, createPressStep("More actions")),
+  createScene("people-menu", loadSamples, createPressStep(t("browse.menu"))),
   createScene(
     "people-selection",
     loadSamples,
-    createPressStep("More actions"),
-    createPressStep("Select people", "menuitem"),
+    createPressStep(t("browse.menu")),
+    createPressStep(t("selection.start"), "menuitem"),
     createPressStep(/^Teo Marín, /, "checkbox")
   ),
   createScene("near-you-card", loadSamples, returnToCafe),
-  createScene("near-you-list", loadSamples, returnToCafe, createPressStep(/^Near you/)),
+  createScene(
+    "near-you-list",
+    loadSamples,
+    returnToCafe,
+    createPressStep(createPrefixPattern(t("nearYou.title")))
+  ),
   createScene("folders-grid", ...folders),
-  createScene("folders-search", ...folders, createTypingStep("Search", "lark")),
-  createScene("folders-no-match", ...folders, createTypingStep("Search", "barista")),
+  createScene("folders-search", ...folders, createTypingStep(t("common.search"), "lark")),
+  createScene("folders-no-match", ...folders, createTypingStep(t("common.search"), "barista")),
   createScene(
     "folders-none",
-    createPressStep("More actions"),
-    createPressStep("Manage folders", "menuitem")
+    createPressStep(t("browse.menu")),
+    createPressStep(t("folders.manage"), "menuitem")
   ),
   createScene("folders-manager", ...manager),
-  createScene("folders-delete", ...manager, createPressStep("Delete Climbing")),
+  createScene(
+    "folders-delete",
+    ...manager,
+    createPressStep(t("folders.delete.labelNamed", { name: "Climbing" }))
+  ),
   createScene(
     "folders-name-taken",
     ...manager,
-    createPressStep("New folder"),
-    createTypingStep("Folder name", "CLIMBING"),
-    createPressStep("Create")
+    createPressStep(t("folders.new")),
+    createTypingStep(t("folders.name"), "CLIMBING"),
+    createPressStep(t("folders.create"))
   ),
   createScene(
     "folders-picker",
     loadSamples,
     showPerson("Dana Whitfield"),
-    createPressStep(/^Change folders/)
+    createPressStep(t("folders.change", { names: "Neighbours" }))
   ),
   createScene("folder-members", ...folder),
   createScene("folder-menu", ...folderMenu),
   createScene(
     "folder-selection",
     ...folderMenu,
-    createPressStep("Select people", "menuitem"),
-    createPressStep("Select all")
+    createPressStep(t("selection.start"), "menuitem"),
+    createPressStep(t("selection.selectAll"))
   ),
   createScene(
     "folder-add-existing",
     ...folderMenu,
-    createPressStep("Add from your notebook", "menuitem"),
+    createPressStep(t("folders.addExisting"), "menuitem"),
     createPressStep(/^Teo Marín, /, "checkbox")
   ),
   createScene(
     "folder-empty",
     ...folders,
-    createPressStep("New folder"),
-    createTypingStep("Folder name", "Parents of the Saturday swimming class"),
-    createPressStep("Create"),
+    createPressStep(t("folders.new")),
+    createTypingStep(t("folders.name"), "Parents of the Saturday swimming class"),
+    createPressStep(t("folders.create")),
     createPressStep(/^Parents of/)
   ),
-  createScene("places-list", loadSamples, showView("Places")),
+  createScene("places-list", loadSamples, showView(t("browse.views.places"))),
   createScene(
     "place-members",
     loadSamples,
-    showView("Places"),
+    showView(t("browse.views.places")),
     createPressStep(/^Lisbon Congress Centre, /)
   ),
   createScene("place-editor", ...placeEditor),
-  createScene("place-editor-no-pin", ...placeEditor, createPressStep("Remove pin")),
+  createScene("place-editor-no-pin", ...placeEditor, createPressStep(t("places.edit.removePin"))),
   createScene("place-card-no-map", loadSamples, removeMapKey, showPerson("Dana Whitfield")),
-  createScene("map-overview", loadSamples, showView("Map")),
+  createScene("map-overview", loadSamples, showView(t("browse.views.map"))),
   createScene("map-town", ...lisbonMap),
-  createScene("map-spot", ...lisbonMap, createPressStep("Priya Raman and 2 others")),
-  createScene("map-my-location", loadSamples, showView("Map"), createPressStep("My location")),
-  createScene("map-many-people", loadGenerated, showView("Map")),
-  createScene("map-offline", loadSamples, goOffline, showView("Map")),
-  createScene("map-no-key", loadSamples, removeMapKey, showView("Map")),
+  createScene(
+    "map-spot",
+    ...lisbonMap,
+    createPressStep(t("map.cluster", { name: "Priya Raman", count: 2 }))
+  ),
+  createScene(
+    "map-my-location",
+    loadSamples,
+    showView(t("browse.views.map")),
+    createPressStep(t("map.myLocation"))
+  ),
+  createScene("map-many-people", loadGenerated, showView(t("browse.views.map"))),
+  createScene("map-offline", loadSamples, goOffline, showView(t("browse.views.map"))),
+  createScene("map-no-key", loadSamples, removeMapKey, showView(t("browse.views.map"))),
   createScene(
     "map-location-denied",
     loadSamples,
     denyLocation,
-    showView("Map"),
-    createPressStep("My location")
+    showView(t("browse.views.map")),
+    createPressStep(t("map.myLocation"))
   ),
   createScene(
     "map-empty",
     waitForApp,
     denyLocation,
-    createPressStep("Add someone"),
-    createTypingStep("Name", "Dana"),
-    createPressStep("Save"),
-    createPressStep("Done"),
-    showView("Map")
+    createPressStep(t("capture.title")),
+    createTypingStep(t("fields.name"), "Dana"),
+    createPressStep(t("common.save")),
+    createPressStep(t("common.done")),
+    showView(t("browse.views.map"))
   ),
 ]

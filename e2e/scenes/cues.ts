@@ -2,6 +2,7 @@ import type { Page } from "playwright-core"
 
 import { loadSamples, openPerson, press, typeInto, waitForApp } from "../support/actions"
 import type { Scene } from "../support/scenes"
+import { t } from "../support/text"
 
 type FakeName = "speechRecognizer" | "camera" | "languageModel" | "contactWriter"
 
@@ -24,19 +25,19 @@ async function openSamplePerson(page: Page, name = "Dana Whitfield") {
 }
 
 async function openCamera(page: Page) {
-  await press(page, "Add a photo")
-  await press(page, "Take photo", "menuitem")
+  await press(page, t("pictures.photoUri.add"))
+  await press(page, t("pictures.takePhoto"), "menuitem")
 }
 
 async function addPhoto(page: Page) {
   await openCamera(page)
-  await press(page, "Take photo")
-  await press(page, "Use photo")
+  await press(page, t("pictures.takePhoto"))
+  await press(page, t("camera.use"))
 }
 
 /** Draws arcs given as fractions of the canvas: centre, radius, and start and end in turns. */
 async function drawArcs(page: Page, arcs: [number, number, number, number, number][]) {
-  const canvas = page.getByRole("img", { name: "Drawing area" })
+  const canvas = page.getByRole("img", { name: t("sketch.canvas") })
   await canvas.hover({ trial: true })
   const box = await canvas.boundingBox()
   if (!box) throw new Error("The drawing area has no bounding box")
@@ -54,38 +55,38 @@ async function drawArcs(page: Page, arcs: [number, number, number, number, numbe
 }
 
 async function drawFace(page: Page) {
-  await press(page, "Add a sketch")
+  await press(page, t("pictures.sketchUri.add"))
   await drawArcs(page, [
     [0.5, 0.52, 0.3, 0, 1],
     [0.4, 0.47, 0, 0, 0],
     [0.6, 0.47, 0, 0, 0],
   ])
-  await press(page, "Red", "radio")
+  await press(page, t("sketch.inks.red"), "radio")
   await drawArcs(page, [[0.5, 0.55, 0.15, 0.1, 0.4]])
 }
 
 async function saveNewPerson(page: Page) {
-  await press(page, "Add someone")
-  await typeInto(page, "Name", "Marguerite")
-  await press(page, "Save")
+  await press(page, t("capture.title"))
+  await typeInto(page, t("fields.name"), "Marguerite")
+  await press(page, t("common.save"))
 }
 
 async function startDictation(page: Page, fields: object) {
   await waitForApp(page)
   await configureFake(page, "speechRecognizer", fields)
-  await press(page, "Add by voice")
+  await press(page, t("capture.addByVoice"))
 }
 
 async function openPhotoRound(page: Page) {
-  await press(page, "More actions")
-  await press(page, "Add a list", "menuitem")
-  await typeInto(page, "Names", "Ana Costa\nChloé Martin-Delacroix de Villeneuve")
-  await press(page, "Preview")
-  await press(page, "Add 2 people")
-  await press(page, "Add photos")
-  await press(page, "Take photo")
-  await press(page, "Use photo")
-  await page.getByText("2 of 2").waitFor()
+  await press(page, t("browse.menu"))
+  await press(page, t("addList.title"), "menuitem")
+  await typeInto(page, t("addList.names"), "Ana Costa\nChloé Martin-Delacroix de Villeneuve")
+  await press(page, t("addList.preview"))
+  await press(page, t("addList.save", { count: 2 }))
+  await press(page, t("addList.addPhotos"))
+  await press(page, t("pictures.takePhoto"))
+  await press(page, t("camera.use"))
+  await page.getByText(t("photoRound.position", { position: 2, total: 2 })).waitFor()
 }
 
 /** Runs `steps` on a sample person's screen. */
@@ -104,14 +105,14 @@ export const scenes: Scene[] = [
     name: "dictation-listening",
     async run(page) {
       await startDictation(page, { speechDurationMs: 60_000 })
-      await page.getByText("Listening…").waitFor()
+      await page.getByText(t("dictation.listening")).waitFor()
     },
   },
   {
     name: "dictation-transcribing",
     async run(page) {
       await startDictation(page, { transcriptionDelayMs: 60_000 })
-      await page.getByText("One moment…").waitFor()
+      await page.getByText(t("dictation.transcribing")).waitFor()
     },
   },
   { name: "dictation-unavailable", run: page => startDictation(page, { isOnDevice: false }) },
@@ -121,42 +122,42 @@ export const scenes: Scene[] = [
     async run(page) {
       await waitForApp(page)
       await denyPermission(page, "speechRecognizer")
-      await press(page, "Add by voice")
+      await press(page, t("capture.addByVoice"))
     },
   },
   {
     name: "picture-capture",
     async run(page) {
-      await press(page, "Add someone")
-      await typeInto(page, "Name", "Marguerite")
-      await press(page, "More")
+      await press(page, t("capture.title"))
+      await typeInto(page, t("fields.name"), "Marguerite")
+      await press(page, t("capture.more"))
       await addPhoto(page)
-      await page.getByRole("button", { name: "Change photo" }).waitFor()
+      await page.getByRole("button", { name: t("pictures.photoUri.change") }).waitFor()
     },
   },
-  createPersonScene("picture-menu", page => press(page, "Add a photo")),
+  createPersonScene("picture-menu", page => press(page, t("pictures.photoUri.add"))),
   createPersonScene("picture-person", async page => {
     await addPhoto(page)
     await drawFace(page)
-    await press(page, "Done")
-    await page.getByRole("button", { name: "View sketch" }).scrollIntoViewIfNeeded()
+    await press(page, t("common.done"))
+    await page.getByRole("button", { name: t("pictures.sketchUri.view") }).scrollIntoViewIfNeeded()
   }),
   createPersonScene("picture-photo", async page => {
     await addPhoto(page)
-    await press(page, "View photo")
+    await press(page, t("pictures.photoUri.view"))
   }),
   {
     name: "picture-sketch",
     async run(page) {
       await openSamplePerson(page, "Teo Marín")
-      await press(page, "View sketch")
+      await press(page, t("pictures.sketchUri.view"))
     },
   },
   createPersonScene("camera", openCamera),
   createPersonScene("camera-review", async page => {
     await openCamera(page)
-    await press(page, "Take photo")
-    await page.getByRole("button", { name: "Use photo" }).waitFor()
+    await press(page, t("pictures.takePhoto"))
+    await page.getByRole("button", { name: t("camera.use") }).waitFor()
   }),
   createPersonScene("camera-denied", async page => {
     await denyPermission(page, "camera")
@@ -171,64 +172,64 @@ export const scenes: Scene[] = [
     name: "photo-round-finished",
     async run(page) {
       await openPhotoRound(page)
-      await press(page, "Skip")
+      await press(page, t("photoRound.skip"))
     },
   },
-  createPersonScene("sketch-empty", page => press(page, "Add a sketch")),
+  createPersonScene("sketch-empty", page => press(page, t("pictures.sketchUri.add"))),
   createPersonScene("sketch-drawn", drawFace),
   {
     name: "hook-offer",
     async run(page) {
       await saveNewPerson(page)
-      await page.getByRole("button", { name: "Try an AI hook" }).waitFor()
+      await page.getByRole("button", { name: t("memoryHooks.suggest") }).waitFor()
     },
   },
   {
     name: "hook-offer-suggestion",
     async run(page) {
       await saveNewPerson(page)
-      await press(page, "Try an AI hook")
+      await press(page, t("memoryHooks.suggest"))
     },
   },
   {
     name: "hook-offer-accepted",
     async run(page) {
       await saveNewPerson(page)
-      await press(page, "Try an AI hook")
-      await press(page, "Accept")
-      await page.getByText("Hook saved").waitFor()
+      await press(page, t("memoryHooks.suggest"))
+      await press(page, t("memoryHooks.accept"))
+      await page.getByText(t("memoryHooks.saved")).waitFor()
     },
   },
   {
     name: "hook-empty",
     async run(page) {
       await loadSamples(page)
-      await typeInto(page, "Search", "Joan")
+      await typeInto(page, t("common.search"), "Joan")
       await openPerson(page, "Joan Ferrer")
     },
   },
   createPersonScene("hook-model", async page => {
     await configureFake(page, "languageModel", { isInstalled: true })
-    await press(page, "Try an AI hook")
+    await press(page, t("memoryHooks.suggest"))
   }),
   createPersonScene("hook-pending", async page => {
     await configureFake(page, "languageModel", { isInstalled: true, delayMs: 60_000 })
-    await press(page, "Try an AI hook")
+    await press(page, t("memoryHooks.suggest"))
   }),
   {
     name: "hook-edit",
     async run(page) {
       await saveNewPerson(page)
-      await press(page, "Try an AI hook")
-      await press(page, "Edit")
+      await press(page, t("memoryHooks.suggest"))
+      await press(page, t("common.edit"))
     },
   },
   createPersonScene("contacts-duplicate", async page => {
-    await press(page, "Save to contacts")
-    await press(page, "In contacts. Save again")
+    await press(page, t("contacts.save"))
+    await press(page, t("contacts.saveAgain"))
   }),
   createPersonScene("contacts-denied", async page => {
     await denyPermission(page, "contactWriter")
-    await press(page, "Save to contacts")
+    await press(page, t("contacts.save"))
   }),
 ]

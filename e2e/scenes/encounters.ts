@@ -4,6 +4,7 @@ import { DAY_MS } from "@/lib/time/durations"
 
 import { loadSamples, openPerson, press } from "../support/actions"
 import type { Scene } from "../support/scenes"
+import { createPrefixPattern, t } from "../support/text"
 
 function createEncounter(daysAgo: number, placeId: string, note: string | null) {
   const metAt = Date.now() - daysAgo * DAY_MS
@@ -18,7 +19,7 @@ async function openTimeline(page: Page) {
   await loadSamples(page)
   await page.evaluate(lists => window.namepeg.loadRecords(lists), { encounters })
   await openPerson(page, "Priya Raman")
-  await page.getByText("First met", { exact: true }).scrollIntoViewIfNeeded()
+  await page.getByText(t("encounters.firstMeeting"), { exact: true }).scrollIntoViewIfNeeded()
 }
 
 export const scenes: Scene[] = [
@@ -27,7 +28,7 @@ export const scenes: Scene[] = [
     name: "meeting-sheet",
     async run(page) {
       await openTimeline(page)
-      await press(page, /^Met again, Café Lark/)
+      await press(page, createPrefixPattern(`${t("encounters.metAgain")}, Café Lark`))
     },
   },
 ]

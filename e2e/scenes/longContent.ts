@@ -4,6 +4,7 @@ import { buildPerson } from "@dev/samples/buildPerson"
 
 import { loadSamples, openPerson, press } from "../support/actions"
 import type { Scene } from "../support/scenes"
+import { t } from "../support/text"
 
 /** 80 characters, the longest name allowed. */
 const LONG_NAME = "Maximiliane Alexandra Wolfeschlegelsteinhausen von Hohenberg-Wittgenstein y Díaz"
@@ -45,7 +46,7 @@ export const scenes: Scene[] = [
     name: "long-content-folders",
     async run(page) {
       await loadLongPerson(page)
-      await press(page, "Folders", "radio")
+      await press(page, t("browse.views.folders"), "radio")
     },
   },
 ]

@@ -1,5 +1,6 @@
 import { loadSamples, openPerson, press, typeInto, waitForApp } from "../support/actions"
 import type { Scene } from "../support/scenes"
+import { t } from "../support/text"
 
 export const scenes: Scene[] = [
   { name: "people-empty", run: waitForApp },
@@ -8,26 +9,28 @@ export const scenes: Scene[] = [
     name: "people-no-results",
     async run(page) {
       await loadSamples(page)
-      await typeInto(page, "Search", "Zebulon")
+      await typeInto(page, t("common.search"), "Zebulon")
     },
   },
   {
     name: "people-similar-names",
     async run(page) {
       await loadSamples(page)
-      await typeInto(page, "Search", "Katherine")
-      await page.getByText("Similar names").waitFor()
+      await typeInto(page, t("common.search"), "Katherine")
+      await page.getByText(t("people.similarNames")).waitFor()
     },
   },
   {
     name: "capture-draft-offer",
     async run(page) {
-      await press(page, "Add someone")
-      await typeInto(page, "Name", "Marguerite")
-      await page.getByRole("button", { name: "Close" }).click({ position: { x: 10, y: 10 } })
+      await press(page, t("capture.title"))
+      await typeInto(page, t("fields.name"), "Marguerite")
+      await page
+        .getByRole("button", { name: t("common.close") })
+        .click({ position: { x: 10, y: 10 } })
       await page.getByRole("dialog").waitFor({ state: "detached" })
-      await press(page, "Add someone")
-      await page.getByText("Not saved yet: Marguerite").waitFor()
+      await press(page, t("capture.title"))
+      await page.getByText(t("capture.draft.named", { name: "Marguerite" })).waitFor()
     },
   },
   {
@@ -35,8 +38,8 @@ export const scenes: Scene[] = [
     async run(page) {
       await waitForApp(page)
       await page.evaluate(() => void (window.namepeg.services.location.permission.answer = "none"))
-      await press(page, "Add someone")
-      await press(page, "Edit place: Locating…")
+      await press(page, t("capture.title"))
+      await press(page, t("places.editNamed", { label: t("capture.locating") }))
     },
   },
   {
@@ -44,33 +47,33 @@ export const scenes: Scene[] = [
     async run(page) {
       await waitForApp(page)
       await page.evaluate(() => void (window.namepeg.services.location.position = null))
-      await press(page, "Add someone")
-      await press(page, "Edit place: No location")
+      await press(page, t("capture.title"))
+      await press(page, t("places.editNamed", { label: t("common.noLocation") }))
     },
   },
   {
     name: "capture",
     async run(page) {
       await loadSamples(page)
-      await press(page, "Add someone")
-      await typeInto(page, "Name", "Marguerite")
+      await press(page, t("capture.title"))
+      await typeInto(page, t("fields.name"), "Marguerite")
     },
   },
   {
     name: "capture-expanded-error",
     async run(page) {
-      await press(page, "Add someone")
-      await press(page, "More")
-      await press(page, "Save")
+      await press(page, t("capture.title"))
+      await press(page, t("capture.more"))
+      await press(page, t("common.save"))
     },
   },
   {
     name: "capture-namesake",
     async run(page) {
       await loadSamples(page)
-      await press(page, "Add someone")
-      await typeInto(page, "Name", "sam okafor")
-      await press(page, "Save")
+      await press(page, t("capture.title"))
+      await typeInto(page, t("fields.name"), "sam okafor")
+      await press(page, t("common.save"))
     },
   },
   {
@@ -85,7 +88,7 @@ export const scenes: Scene[] = [
     async run(page) {
       await loadSamples(page)
       await openPerson(page, "Dana Whitfield")
-      await press(page, "Edit")
+      await press(page, t("common.edit"))
     },
   },
   {
@@ -93,7 +96,7 @@ export const scenes: Scene[] = [
     async run(page) {
       await loadSamples(page)
       await openPerson(page, "Dana Whitfield")
-      await press(page, "More actions for Dana Whitfield")
+      await press(page, t("person.actions", { name: "Dana Whitfield" }))
     },
   },
   {
@@ -101,9 +104,9 @@ export const scenes: Scene[] = [
     async run(page) {
       await loadSamples(page)
       await openPerson(page, "Dana Whitfield")
-      await press(page, "More actions for Dana Whitfield")
-      await press(page, "Delete", "menuitem")
-      await press(page, "Delete")
+      await press(page, t("person.actions", { name: "Dana Whitfield" }))
+      await press(page, t("common.delete"), "menuitem")
+      await press(page, t("common.delete"))
     },
   },
 ]

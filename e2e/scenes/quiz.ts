@@ -5,13 +5,14 @@ import type { Person } from "@/lib/records/types"
 
 import { loadSamples, openPerson, openTab, press, waitForApp } from "../support/actions"
 import type { Scene } from "../support/scenes"
+import { t } from "../support/text"
 
 /** The quiz ignores a press that follows another within 250 ms. */
 const DOUBLE_TAP_DELAY_MS = 400
 
-async function answerCards(page: Page, answers: ("Got it" | "Missed it")[]) {
+async function answerCards(page: Page, answers: ("got" | "missed")[]) {
   for (const answer of answers) {
-    for (const label of ["Show name", answer]) {
+    for (const label of [t("quiz.showName"), t(`quiz.answer.${answer}`)]) {
       await press(page, label)
       await page.waitForTimeout(DOUBLE_TAP_DELAY_MS)
     }
@@ -26,7 +27,7 @@ async function openQuiz(page: Page, permission: "granted" | "denied" = "granted"
     services.appState.setStatus("background")
     services.appState.setStatus("active")
   }, permission)
-  await openTab(page, "Quiz")
+  await openTab(page, t("tabs.Quiz"))
 }
 
 async function openSampleQuiz(page: Page) {
@@ -36,12 +37,12 @@ async function openSampleQuiz(page: Page) {
 
 async function openSketchCard(page: Page) {
   await openSampleQuiz(page)
-  await answerCards(page, ["Got it"])
+  await answerCards(page, ["got"])
 }
 
 async function finishSampleQuiz(page: Page) {
   await openSampleQuiz(page)
-  await answerCards(page, ["Got it", "Got it", "Missed it", "Got it"])
+  await answerCards(page, ["got", "got", "missed", "got"])
 }
 
 async function openCardOf(page: Page, fields: Partial<Person> & { name: string }) {
@@ -82,7 +83,7 @@ function storePhoto(page: Page, fileName: string) {
 }
 
 export const scenes: Scene[] = [
-  { name: "quiz-no-people", run: page => openTab(page, "Quiz") },
+  { name: "quiz-no-people", run: page => openTab(page, t("tabs.Quiz")) },
   { name: "quiz-front", run: openSketchCard },
   {
     name: "quiz-front-photo",
@@ -92,15 +93,15 @@ export const scenes: Scene[] = [
     name: "quiz-hint",
     async run(page) {
       await openSketchCard(page)
-      await press(page, "Hide picture")
-      await press(page, "Hint")
+      await press(page, t("quiz.card.hidePicture"))
+      await press(page, t("quiz.card.hint"))
     },
   },
   {
     name: "quiz-back",
     async run(page) {
       await openSketchCard(page)
-      await press(page, "Show name")
+      await press(page, t("quiz.showName"))
     },
   },
   { name: "quiz-long-front", run: page => openCardOf(page, LONG_CONTENT) },
@@ -108,14 +109,14 @@ export const scenes: Scene[] = [
     name: "quiz-long-back",
     async run(page) {
       await openCardOf(page, LONG_CONTENT)
-      await press(page, "Show name")
+      await press(page, t("quiz.showName"))
     },
   },
   {
     name: "quiz-no-cue",
     async run(page) {
       await openCardOf(page, { name: "Joan" })
-      await press(page, "Show name")
+      await press(page, t("quiz.showName"))
     },
   },
   {
@@ -130,14 +131,14 @@ export const scenes: Scene[] = [
     name: "quiz-nothing-due",
     async run(page) {
       await finishSampleQuiz(page)
-      await press(page, "Done")
+      await press(page, t("common.done"))
     },
   },
   {
     name: "quiz-selector",
     async run(page) {
       await openSampleQuiz(page)
-      await press(page, /^Who to quiz/)
+      await press(page, t("quiz.scope.change", { label: t("quiz.scope.due") }))
     },
   },
   {
@@ -145,8 +146,8 @@ export const scenes: Scene[] = [
     async run(page) {
       await loadSamples(page)
       await openPerson(page, "Kofi Mensah")
-      await press(page, "Quiz me")
-      await press(page, "Show name")
+      await press(page, t("person.quizMe"))
+      await press(page, t("quiz.showName"))
     },
   },
 ]

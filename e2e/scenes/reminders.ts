@@ -2,6 +2,7 @@ import type { Page } from "playwright-core"
 
 import { loadSamples, openPerson, openTab, press, typeInto, waitForApp } from "../support/actions"
 import type { Scene } from "../support/scenes"
+import { createRowPattern, t } from "../support/text"
 
 async function setPermission(page: Page, status: "undetermined" | "granted" | "denied") {
   await page.evaluate(async status => {
@@ -15,7 +16,7 @@ async function setPermission(page: Page, status: "undetermined" | "granted" | "d
 async function openFollowUps(page: Page, status: Parameters<typeof setPermission>[1] = "granted") {
   await loadSamples(page)
   await setPermission(page, status)
-  await openTab(page, "Follow-ups")
+  await openTab(page, t("tabs.FollowUps"))
 }
 
 async function openSamplePerson(page: Page, name: string) {
@@ -25,10 +26,10 @@ async function openSamplePerson(page: Page, name: string) {
 }
 
 async function saveFirstPerson(page: Page) {
-  await press(page, "Add someone")
-  await typeInto(page, "Name", "Marguerite")
-  await press(page, "Save")
-  await page.getByRole("button", { name: "Show cues" }).waitFor()
+  await press(page, t("capture.title"))
+  await typeInto(page, t("fields.name"), "Marguerite")
+  await press(page, t("common.save"))
+  await page.getByRole("button", { name: t("notifications.setup.showCues") }).waitFor()
 }
 
 export const scenes: Scene[] = [
@@ -39,15 +40,15 @@ export const scenes: Scene[] = [
     name: "follow-ups-empty",
     async run(page) {
       await waitForApp(page)
-      await openTab(page, "Follow-ups")
+      await openTab(page, t("tabs.FollowUps"))
     },
   },
   {
     name: "follow-ups-snoozed",
     async run(page) {
       await openFollowUps(page)
-      await press(page, "Snooze: Share the slides")
-      await page.getByRole("button", { name: "Undo" }).waitFor()
+      await press(page, t("followUps.snoozeItem", { label: "Share the slides" }))
+      await page.getByRole("button", { name: t("common.undo") }).waitFor()
     },
   },
   {
@@ -69,7 +70,7 @@ export const scenes: Scene[] = [
     name: "follow-up-new",
     async run(page) {
       await openSamplePerson(page, "Teo Marín")
-      await press(page, "Follow-up, Add")
+      await press(page, createRowPattern(t("followUps.rowLabel")))
     },
   },
   {
@@ -81,12 +82,12 @@ export const scenes: Scene[] = [
         notifier.allowsExactAlarms = false
         appState.setStatus("active")
       })
-      await press(page, "Follow-up, Add")
-      await typeInto(page, "Label", "Ask about the ferns")
-      await press(page, "Today", "checkbox")
-      await press(page, "Set a time", "switch")
-      await typeInto(page, "Time", "00:00")
-      await press(page, "Save")
+      await press(page, createRowPattern(t("followUps.rowLabel")))
+      await typeInto(page, t("followUps.label"), "Ask about the ferns")
+      await press(page, t("dates.today"), "checkbox")
+      await press(page, t("followUps.setTime"), "switch")
+      await typeInto(page, t("followUps.time"), "00:00")
+      await press(page, t("common.save"))
     },
   },
   {
@@ -101,39 +102,39 @@ export const scenes: Scene[] = [
     name: "reminders-offer",
     async run(page) {
       await saveFirstPerson(page)
-      await press(page, "Show cues")
+      await press(page, t("notifications.setup.showCues"))
     },
   },
   {
     name: "reminders-setup",
     async run(page) {
       await openFollowUps(page, "undetermined")
-      await press(page, "Set up")
+      await press(page, t("notifications.setup.start"))
     },
   },
   {
     name: "reminders-plan",
     async run(page) {
       await openSamplePerson(page, "Dana Whitfield")
-      await press(page, /^Reminders, /)
+      await press(page, createRowPattern(t("reminders.title")))
     },
   },
   {
     name: "reminders-custom-error",
     async run(page) {
       await openSamplePerson(page, "Dana Whitfield")
-      await press(page, /^Reminders, /)
-      await press(page, "Custom interval")
-      await typeInto(page, "Number", "0")
-      await press(page, "Add")
+      await press(page, createRowPattern(t("reminders.title")))
+      await press(page, t("reminders.custom.title"))
+      await typeInto(page, t("reminders.custom.count"), "0")
+      await press(page, t("common.add"))
     },
   },
   {
     name: "reminders-defaults",
     async run(page) {
       await waitForApp(page)
-      await openTab(page, "Settings")
-      await press(page, /^Default reminders/)
+      await openTab(page, t("tabs.Settings"))
+      await press(page, createRowPattern(t("reminders.defaults")))
     },
   },
 ]

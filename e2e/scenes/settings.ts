@@ -5,10 +5,11 @@ import type { BuyOutcome } from "@/services/billing"
 
 import { loadSamples, openTab, press, typeInto, waitForApp } from "../support/actions"
 import type { Scene } from "../support/scenes"
+import { createRowPattern, t } from "../support/text"
 
 async function openUpgrade(page: Page) {
-  await openTab(page, "Settings")
-  await press(page, "Unlock")
+  await openTab(page, t("tabs.Settings"))
+  await press(page, t("purchase.status.unlock"))
 }
 
 function createBuyScene(outcome: BuyOutcome): Scene {
@@ -19,7 +20,8 @@ function createBuyScene(outcome: BuyOutcome): Scene {
       await page.evaluate(buyOutcome => {
         window.namepeg.services.billing.buyOutcome = buyOutcome
       }, outcome)
-      await press(page, /^Buy for/)
+      const price = await page.evaluate(() => window.namepeg.services.billing.price)
+      await press(page, t("purchase.buyForPrice", { price }))
     },
   }
 }
@@ -51,33 +53,33 @@ function createRowScene(name: string, rowName: string | RegExp): Scene {
   return {
     name,
     async run(page) {
-      await openTab(page, "Settings")
+      await openTab(page, t("tabs.Settings"))
       await press(page, rowName)
     },
   }
 }
 
 export const scenes: Scene[] = [
-  { name: "settings-free", run: page => openTab(page, "Settings") },
+  { name: "settings-free", run: page => openTab(page, t("tabs.Settings")) },
   {
     name: "settings-purchased-with-lock",
     async run(page) {
       await loadSamples(page)
-      await openTab(page, "Settings")
-      await press(page, "App lock", "switch")
+      await openTab(page, t("tabs.Settings"))
+      await press(page, t("lock.setting"), "switch")
     },
   },
-  createRowScene("settings-nothing-to-restore", "Restore purchase"),
-  createRowScene("settings-theme", /^Theme/),
-  createRowScene("settings-language", /^Language/),
-  createRowScene("settings-delete-all", "Delete all data"),
-  createRowScene("settings-privacy", "Your privacy"),
+  createRowScene("settings-nothing-to-restore", t("purchase.restore")),
+  createRowScene("settings-theme", createRowPattern(t("settings.theme"))),
+  createRowScene("settings-language", createRowPattern(t("settings.language"))),
+  createRowScene("settings-delete-all", t("settings.deleteAll.label")),
+  createRowScene("settings-privacy", t("privacy.title")),
   {
     name: "lock-needs-passcode",
     async run(page) {
-      await openTab(page, "Settings")
+      await openTab(page, t("tabs.Settings"))
       await setPromptResult(page, "noPasscode")
-      await press(page, "App lock", "switch")
+      await press(page, t("lock.setting"), "switch")
     },
   },
   createLockScene("lock-cancelled", "cancelled"),
@@ -98,13 +100,13 @@ export const scenes: Scene[] = [
   {
     name: "upgrade-last-free-slot",
     async run(page) {
-      await press(page, "Add someone")
+      await press(page, t("capture.title"))
       for (const name of ["Dana", "Teo"]) {
-        await typeInto(page, "Name", name)
-        await press(page, "Save & add next")
+        await typeInto(page, t("fields.name"), name)
+        await press(page, t("capture.saveAndAddNext"))
         await page.getByText(name).first().waitFor({ state: "attached" })
       }
-      await page.getByText(/last of your 3 free people/).waitFor()
+      await page.getByText(t("purchase.lastFreeSlot", { limit: 3 })).waitFor()
     },
   },
 ]

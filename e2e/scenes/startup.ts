@@ -1,5 +1,6 @@
 import { waitForApp } from "../support/actions"
 import type { Scene } from "../support/scenes"
+import { t } from "../support/text"
 
 export const scenes: Scene[] = [
   {
@@ -9,7 +10,7 @@ export const scenes: Scene[] = [
       // SQLite runs in a worker in the browser.
       await page.addInitScript("window.Worker = undefined")
       await page.reload()
-      await page.getByText("Your notebook can’t be opened").waitFor()
+      await page.getByText(t("failures.database.title")).waitFor()
     },
   },
   {
@@ -20,7 +21,7 @@ export const scenes: Scene[] = [
         window.namepeg.services.database.execute("PRAGMA user_version = 99")
       )
       await page.reload()
-      await page.getByText("Update Namepeg to continue").waitFor()
+      await page.getByText(t("failures.newerDatabase.title")).waitFor()
     },
   },
 ]

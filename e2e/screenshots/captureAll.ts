@@ -1,12 +1,12 @@
 // Usage: npm run screenshots -- [--name people,quiz] [--width 320,390] [--theme dark]
 //                               [--language de] [--scale 2] [--sheet]
 // --name keeps the scenes whose name or feature contains one of its values.
-// --language switches the app's language once a scene has run, and writes to screenshots/<language>.
+// --language runs the app and the scenes in that language, and writes to screenshots/<language>.
 // --sheet also writes one contact sheet per feature.
 import path from "node:path"
 import { parseArgs } from "node:util"
 
-import { LANGUAGES, type Language } from "@/lib/i18n"
+import { i18n, LANGUAGES, type Language } from "@/lib/i18n"
 
 import { closeBrowser, type ColorScheme } from "../support/openApp"
 import { loadScenes, type FeatureScene } from "../support/scenes"
@@ -43,12 +43,14 @@ function matchesNameFlag({ name, feature }: FeatureScene): boolean {
 async function captureScenes(scenes: FeatureScene[], options: CaptureOptions) {
   const screenshots: Screenshot[] = []
   for (const scene of scenes) {
-    try {
-      screenshots.push(...(await captureScene(scene, options)))
-      console.log(`Captured ${scene.name}`)
-    } catch (error) {
-      console.error(`Failed to capture ${scene.name}:`, error)
-      process.exitCode = 1
+    for (const width of options.widths) {
+      try {
+        screenshots.push(...(await captureScene(scene, width, options)))
+        console.log(`Captured ${scene.name} at ${width}`)
+      } catch (error) {
+        console.error(`Failed to capture ${scene.name} at ${width}:`, error)
+        process.exitCode = 1
+      }
     }
   }
   return screenshots
@@ -58,10 +60,12 @@ async function captureAll() {
   const options: CaptureOptions = {
     widths: flags.width.split(",").map(Number),
     themes: flags.theme.split(",").map(parseTheme),
-    language: flags.language === undefined ? undefined : parseLanguage(flags.language),
+    language: parseLanguage(flags.language ?? "en"),
     scale: Number(flags.scale),
     outputDirectory: path.resolve(__dirname, "../../screenshots", flags.language ?? ""),
   }
+  // Scene files read their texts while they load.
+  await i18n.changeLanguage(options.language)
   const scenes = loadScenes().filter(matchesNameFlag)
   if (scenes.length === 0) throw new Error(`No scene matches --name "${flags.name}".`)
 

@@ -2,6 +2,8 @@ import type { Page } from "playwright-core"
 
 import type {} from "@dev/controls"
 
+import { createPrefixPattern, createRowPattern } from "./text"
+
 export function press(
   page: Page,
   name: string | RegExp,
@@ -15,11 +17,11 @@ export function typeInto(page: Page, label: string, text: string) {
 }
 
 export function openTab(page: Page, label: string) {
-  return press(page, new RegExp(`^${label}`), "tab")
+  return press(page, createPrefixPattern(label), "tab")
 }
 
 export function openPerson(page: Page, name: string) {
-  return press(page, new RegExp(`^${name}, `))
+  return press(page, createRowPattern(name))
 }
 
 export function waitForApp(page: Page) {
