@@ -14,6 +14,7 @@ import { CapturePictureFields } from "@/components/pictures/CapturePictureFields
 import { FreeSlotNotice } from "@/components/purchase/FreeSlotNotice"
 import { Chip } from "@/components/ui/Chip"
 import { FormTextField } from "@/components/ui/FormTextField"
+import { useIsNarrowLayout } from "@/hooks/useIsNarrowLayout"
 import type { CaptureValues } from "@/lib/capture/form"
 import type { PlaceDetection } from "@/lib/places/detectPlace"
 
@@ -30,6 +31,7 @@ const ALWAYS_VISIBLE_FIELDS = ["name", "hook", "placeLabel"]
 
 export function CaptureFields({ detection, startsListening, onSubmit }: CaptureFieldsProps) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrowLayout()
   const { errors } = useFormState<CaptureValues>()
   const { field: folderField } = useController<CaptureValues, "folderIds">({ name: "folderIds" })
   const detectedLabel = useStore(detection, state => state.place.label)
@@ -54,7 +56,11 @@ export function CaptureFields({ detection, startsListening, onSubmit }: CaptureF
       <View className="-my-1 flex-row items-center gap-1.5">
         <PlaceChip detection={detection} onPress={() => setIsEditingPlace(!isEditingPlace)} />
         <View className="max-w-[38%]">
-          <FolderChip folderIds={folderField.value} onChange={folderField.onChange} />
+          <FolderChip
+            folderIds={folderField.value}
+            isCompact={isNarrow}
+            onChange={folderField.onChange}
+          />
         </View>
         <View className="ml-auto">
           <Chip

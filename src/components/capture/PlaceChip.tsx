@@ -4,17 +4,14 @@ import MapPinOff from "lucide-react-native/icons/map-pin-off"
 import Pencil from "lucide-react-native/icons/pencil"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { useWindowDimensions } from "react-native"
 import { useStore } from "zustand"
 
 import { Chip } from "@/components/ui/Chip"
+import { useIsNarrowLayout } from "@/hooks/useIsNarrowLayout"
 import { usePlaceLabel } from "@/hooks/usePlaceLabel"
 import type { CaptureValues } from "@/lib/capture/form"
 import type { PlaceDetection } from "@/lib/places/detectPlace"
 import { applyTypedLabel, hasPin } from "@/lib/places/placeDetails"
-
-/** In a narrower window the pencil would truncate even a short label. */
-const MIN_WINDOW_WIDTH_FOR_PENCIL = 360
 
 export function PlaceChip({
   detection,
@@ -25,7 +22,8 @@ export function PlaceChip({
 }) {
   const { t } = useTranslation()
   const { place: detectedPlace, isLocating } = useStore(detection)
-  const hasPencil = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_PENCIL
+  // In a narrow window the pencil would truncate even a short label.
+  const hasPencil = !useIsNarrowLayout()
   const typedLabel = useWatch<CaptureValues, "placeLabel">({ name: "placeLabel" })
   const place = applyTypedLabel(detectedPlace, typedLabel)
   const placeLabel = usePlaceLabel(place)

@@ -8,10 +8,15 @@ import { getHue } from "@/lib/theme/hues"
 
 import { openFolderPicker } from "./FolderPickerSheet"
 
-type FolderChipProps = { folderIds: string[]; onChange: (folderIds: string[]) => void }
+type FolderChipProps = {
+  folderIds: string[]
+  /** Shows only the icon until a folder is chosen. */
+  isCompact?: boolean
+  onChange: (folderIds: string[]) => void
+}
 
 /** Shows the folders chosen in a form, and opens the picker. */
-export function FolderChip({ folderIds, onChange }: FolderChipProps) {
+export function FolderChip({ folderIds, isCompact, onChange }: FolderChipProps) {
   const { t } = useTranslation()
   const folders = useRecordStore(selectFolders).filter(folder => folderIds.includes(folder.id))
   const [firstFolder] = folders
@@ -20,6 +25,7 @@ export function FolderChip({ folderIds, onChange }: FolderChipProps) {
   return (
     <Chip
       icon={FolderIcon}
+      isLabelHidden={isCompact && !firstFolder}
       hue={firstFolder && getHue(firstFolder.id)}
       label={
         folders.length > 1

@@ -1,12 +1,12 @@
 import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
-import { Pressable, View } from "react-native"
+import { View } from "react-native"
 
 import { Chip } from "@/components/ui/Chip"
-import { Icon } from "@/components/ui/Icon"
 import { openOverlay } from "@/components/ui/overlay/overlayStore"
 import { Text } from "@/components/ui/Text"
 import { reportFailure } from "@/components/ui/toast/showToast"
+import { useIsNarrowLayout } from "@/hooks/useIsNarrowLayout"
 import { formatInterval, PRESET_OFFSETS_MIN, sortOffsets } from "@/lib/reminders/intervals"
 
 import { CustomIntervalSheet } from "./CustomIntervalSheet"
@@ -19,6 +19,7 @@ type IntervalChipsProps = {
 /** The presets, the chosen custom intervals, and a button that adds another. */
 export function IntervalChips({ offsetsMin, onChange }: IntervalChipsProps) {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrowLayout()
 
   function openCustomInterval() {
     openOverlay(
@@ -44,16 +45,13 @@ export function IntervalChips({ offsetsMin, onChange }: IntervalChipsProps) {
             />
           )
         })}
-        <Pressable
-          role="button"
-          aria-label={t("reminders.custom.title")}
-          className="min-h-11 w-11 justify-center active:opacity-60"
+        {/* In a narrow window it wraps to a line of its own, which has room for the label. */}
+        <Chip
+          icon={Plus}
+          label={t("reminders.custom.title")}
+          isLabelHidden={!isNarrow}
           onPress={openCustomInterval}
-        >
-          <View className="h-9 items-center justify-center rounded-full bg-muted">
-            <Icon icon={Plus} size={18} />
-          </View>
-        </Pressable>
+        />
       </View>
     </View>
   )

@@ -10,6 +10,8 @@ type ChipProps = {
   label: string
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string
+  /** Shows only `icon`. Screen readers keep the label. */
+  isLabelHidden?: boolean
   icon?: IconComponent
   trailingIcon?: IconComponent
   /** Grey without one. */
@@ -25,6 +27,7 @@ type ChipProps = {
 export function Chip({
   label,
   accessibilityLabel = label,
+  isLabelHidden,
   icon,
   trailingIcon,
   hue,
@@ -39,22 +42,25 @@ export function Chip({
     <View
       className={mergeClasses(
         "min-h-9 shrink flex-row items-center gap-1.5 rounded-full px-3 py-1",
+        isLabelHidden && "min-w-11 justify-center",
         hue ? HUE_CLASSES[hue].surface : "bg-muted",
         isSelected && HUE_CLASSES[hue ?? "blue"].fill,
         className
       )}
     >
-      {icon && <Icon icon={icon} color={iconColor} size={15} />}
-      <Text
-        className={mergeClasses(
-          "shrink text-[14px] font-semibold leading-[18px]",
-          hue && HUE_CLASSES[hue].label,
-          isSelected && "text-on-fill"
-        )}
-        numberOfLines={1}
-      >
-        {label}
-      </Text>
+      {icon && <Icon icon={icon} color={iconColor} size={isLabelHidden ? 18 : 15} />}
+      {!isLabelHidden && (
+        <Text
+          className={mergeClasses(
+            "shrink text-[14px] font-semibold leading-[18px]",
+            hue && HUE_CLASSES[hue].label,
+            isSelected && "text-on-fill"
+          )}
+          numberOfLines={1}
+        >
+          {label}
+        </Text>
+      )}
       {trailingIcon && <Icon icon={trailingIcon} color={iconColor} size={15} />}
     </View>
   )

@@ -52,7 +52,7 @@ export const fields = {
 export const capture = {
   title: "Person hinzufügen",
   addByVoice: "Per Sprache hinzufügen",
-  locating: "Ort wird gesucht…",
+  locating: "Suche Ort…",
   more: "Mehr",
   less: "Weniger",
   saveAndAddNext: "Speichern & weiter",

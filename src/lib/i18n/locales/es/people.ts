@@ -54,7 +54,7 @@ export const fields = {
 export const capture = {
   title: "Añadir a alguien",
   addByVoice: "Añadir por voz",
-  locating: "Buscando ubicación…",
+  locating: "Localizando…",
   more: "Más",
   less: "Menos",
   saveAndAddNext: "Guardar y seguir",
