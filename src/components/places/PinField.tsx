@@ -13,6 +13,7 @@ import { Card } from "@/components/ui/Card"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
+import { useToastClearance } from "@/components/ui/toast/toastClearance"
 import { useServices } from "@/hooks/useServices"
 import { STREET_ZOOM } from "@/lib/map/camera"
 import { selectEntries } from "@/lib/people/entries"
@@ -46,6 +47,7 @@ function getStartingCamera(): MapCamera {
 /** Adds, moves and removes a pin. The pin stays at the centre while the map moves under it. */
 export function PinField({ person, pin, onChange }: PinFieldProps) {
   const { t } = useTranslation()
+  const handleFooterLayout = useToastClearance()
   const { maps } = useServices()
   const mapRef = useRef<MapViewHandle>(null)
   const [initialZoom, setInitialZoom] = useState(STREET_ZOOM)
@@ -93,7 +95,7 @@ export function PinField({ person, pin, onChange }: PinFieldProps) {
   }
 
   return (
-    <View className="flex-1 gap-3 px-4 pb-3">
+    <View className="flex-1 gap-3 px-4">
       <Card className="flex-1 bg-muted">
         <ThemedMap
           ref={mapRef}
@@ -112,10 +114,12 @@ export function PinField({ person, pin, onChange }: PinFieldProps) {
           onPress={locateUser}
         />
       </Card>
-      <Text variant="caption" className="text-center" maxFontSizeMultiplier={1.4}>
-        {t("places.edit.moveHint")}
-      </Text>
-      {removeButton}
+      <View className="gap-3 pb-3" onLayout={handleFooterLayout}>
+        <Text variant="caption" className="text-center" maxFontSizeMultiplier={1.4}>
+          {t("places.edit.moveHint")}
+        </Text>
+        {removeButton}
+      </View>
     </View>
   )
 }

@@ -1,11 +1,11 @@
 import Check from "lucide-react-native/icons/check"
 import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import { announceText } from "@/components/ui/announceText"
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
+import { ScreenFooter } from "@/components/ui/ScreenFooter"
 
 import { UnlimitedPicture } from "./UnlimitedPicture"
 
@@ -22,9 +22,9 @@ export function UpgradeSuccess({ onContinue }: { onContinue: () => void }) {
         title={title}
         message={t("purchase.success.message")}
       />
-      <View className="px-4 pb-4">
+      <ScreenFooter>
         <Button variant="raised" label={t("purchase.success.continue")} onPress={onContinue} />
-      </View>
+      </ScreenFooter>
     </>
   )
 }

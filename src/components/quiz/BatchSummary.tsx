@@ -4,6 +4,7 @@ import { View } from "react-native"
 import { PersonRow } from "@/components/people/PersonRow"
 import { Button } from "@/components/ui/Button"
 import { CardSegment } from "@/components/ui/CardSegment"
+import { ScreenFooter } from "@/components/ui/ScreenFooter"
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView"
 import { SectionHeading } from "@/components/ui/SectionHeading"
 import { Text } from "@/components/ui/Text"
@@ -95,7 +96,7 @@ export function BatchSummary({
         )}
         {showsProgress && <StateCounts title={t("quiz.progress.title")} />}
       </ScreenScrollView>
-      <View className="px-4 pb-4 pt-2">
+      <ScreenFooter className="pb-4">
         {remainingCount > 0 ? (
           <Button
             variant="raised"
@@ -109,7 +110,7 @@ export function BatchSummary({
         ) : (
           <Button variant="raised" label={t("common.done")} onPress={onDone} />
         )}
-      </View>
+      </ScreenFooter>
     </>
   )
 }
