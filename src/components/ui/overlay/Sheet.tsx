@@ -87,7 +87,7 @@ export function Sheet({ title, isTitleHidden, footer, hasUnsavedChanges, childre
               scrollEventThrottle={16}
               onLayout={handleLayout}
             >
-              <View ref={contentRef} className="gap-3 px-4 pb-3">
+              <View ref={contentRef} className={footer ? "gap-3 px-4 pb-1" : "gap-3 px-4 pb-3"}>
                 {!isTitleHidden && (
                   <Text role="heading" variant="heading" className="px-1">
                     {title}
@@ -96,7 +96,7 @@ export function Sheet({ title, isTitleHidden, footer, hasUnsavedChanges, childre
                 {children}
               </View>
             </ScrollView>
-            {footer && <View className="gap-2 px-4 pb-3">{footer}</View>}
+            {footer && <View className="gap-2 px-4 pb-3 pt-2">{footer}</View>}
           </View>
         </BottomSheetView>
       </BottomSheet>
