@@ -10,6 +10,7 @@ import type { PersonEntry } from "@/lib/people/entries"
 import { useSettingsStore } from "@/lib/settings/store"
 
 import { HookSuggestionCard } from "./HookSuggestionCard"
+import { HookText } from "./HookText"
 import { useHookSuggestion } from "./useHookSuggestion"
 
 /** "Try an AI hook", for a person who was just saved. It shows the hook once one is accepted. */
@@ -39,9 +40,7 @@ export function HookOffer({ entry }: { entry: PersonEntry }) {
           <Text variant="caption" className="font-bold text-orange-label">
             {t("fields.hook")}
           </Text>
-          <Text variant="name" className="text-[19px] leading-[25px]">
-            {acceptedHook}
-          </Text>
+          <HookText hook={acceptedHook} />
         </View>
       )}
       <Pressable

@@ -18,6 +18,7 @@ import { updatePerson } from "@/lib/people/updatePerson"
 import type { Person } from "@/lib/records/types"
 
 import { EditHookSheet } from "./EditHookSheet"
+import { HookText } from "./HookText"
 
 type HookSuggestionCardProps = {
   person: Person
@@ -68,9 +69,7 @@ export function HookSuggestionCard({
           <Text variant="caption" className="font-bold text-orange-label">
             {isPending ? t("fields.hook") : t(`memoryHooks.origins.${suggestion.origin}`)}
           </Text>
-          <Text variant="name" className="text-[19px] leading-[25px]">
-            {text}
-          </Text>
+          <HookText hook={text} />
           {!!person.hook && (
             <Text variant="caption" className="text-orange-label" numberOfLines={2}>
               {t("memoryHooks.replaces", { hook: person.hook })}

@@ -9,6 +9,7 @@ import type { PersonEntry } from "@/lib/people/entries"
 import { useSettingsStore } from "@/lib/settings/store"
 
 import { HookSuggestionCard } from "./HookSuggestionCard"
+import { HookText } from "./HookText"
 import { useHookSuggestion } from "./useHookSuggestion"
 
 export function PersonHookCard({ entry }: { entry: PersonEntry }) {
@@ -44,9 +45,11 @@ function HookCard({ entry }: { entry: PersonEntry }) {
         <Text variant="caption" className="font-bold text-orange-label">
           {t("fields.hook")}
         </Text>
-        <Text className={hook ? "text-[19px] font-bold leading-[25px]" : "text-orange-label"}>
-          {hook ?? t("fields.hookPlaceholder")}
-        </Text>
+        {hook ? (
+          <HookText hook={hook} />
+        ) : (
+          <Text className="text-orange-label">{t("fields.hookPlaceholder")}</Text>
+        )}
       </Pressable>
       {isSuggestionEnabled && (
         <IconButton
