@@ -88,7 +88,8 @@ test("people are saved with their hooks into the chosen folder", async () => {
 test("one summary counts the duplicates and invalid lines", async () => {
   await previewList(`sam\nAna\nAna\n${"x".repeat(81)}`)
 
-  expect(screen.getByText(/2 names are duplicates.* 1 line will be skipped/)).toBeOnTheScreen()
+  expect(screen.getByText(/^2 duplicates will be added/)).toBeOnTheScreen()
+  expect(screen.getByText(/^1 line will be skipped/)).toBeOnTheScreen()
 })
 
 test("duplicates can be removed at once", async () => {

@@ -1,5 +1,6 @@
 import { FlashList } from "@shopify/flash-list"
-import TriangleAlert from "lucide-react-native/icons/triangle-alert"
+import CircleAlert from "lucide-react-native/icons/circle-alert"
+import Copy from "lucide-react-native/icons/copy"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -29,10 +30,6 @@ export function PreviewStep({ people, isSaving, onChange, onEditText, onSave }: 
   const duplicateCount = people.filter(person => person.duplicateOf).length
   const validCount = people.length - invalidCount
 
-  const summaryLines = [
-    duplicateCount > 0 && t("addList.duplicates", { count: duplicateCount }),
-    invalidCount > 0 && t("addList.invalid", { count: invalidCount }),
-  ].filter(Boolean)
   const removeDuplicates = {
     label: t("addList.removeDuplicates"),
     onPress: () => onChange(people.filter(person => !person.duplicateOf)),
@@ -50,16 +47,25 @@ export function PreviewStep({ people, isSaving, onChange, onEditText, onSave }: 
       <FlashList
         data={people}
         keyExtractor={person => String(person.lineNumber)}
-        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 12 }}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 20 }}
         ListHeaderComponent={
-          summaryLines.length > 0 ? (
-            <View className="pb-3">
-              <Banner
-                icon={TriangleAlert}
-                hue="orange"
-                message={summaryLines.join("\n")}
-                action={duplicateCount > 0 ? removeDuplicates : undefined}
-              />
+          invalidCount + duplicateCount > 0 ? (
+            <View className="gap-2 pb-3">
+              {invalidCount > 0 && (
+                <Banner
+                  icon={CircleAlert}
+                  hue="red"
+                  message={t("addList.invalid", { count: invalidCount })}
+                />
+              )}
+              {duplicateCount > 0 && (
+                <Banner
+                  icon={Copy}
+                  hue="orange"
+                  message={t("addList.duplicates", { count: duplicateCount })}
+                  action={removeDuplicates}
+                />
+              )}
             </View>
           ) : null
         }
