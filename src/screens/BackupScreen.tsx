@@ -26,7 +26,11 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">) {
         title={t("backup.empty.title")}
         message={t("backup.empty.message")}
       >
-        <Button label={t("people.empty.restore")} onPress={() => navigation.replace("Restore")} />
+        <Button
+          variant="raised"
+          label={t("people.empty.restore")}
+          onPress={() => navigation.replace("Restore")}
+        />
       </EmptyState>
     )
   }

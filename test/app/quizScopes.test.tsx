@@ -82,7 +82,7 @@ describe("without a card", () => {
 
     await press("Practise all")
     await press("Show name")
-    expect(screen.getByRole("button", { name: "Got it" })).toHaveTextContent(/schedule unchanged/)
+    expect(screen.getByRole("button", { name: "Got it" })).toHaveTextContent(/same schedule/)
 
     await press("Got it")
     expect(await listStored(services, "quizStats")).toMatchObject([

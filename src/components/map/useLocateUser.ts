@@ -18,6 +18,7 @@ export function useLocateUser(onLocated: (coordinates: Coordinates) => void) {
       title: t("map.locationDenied.title"),
       message: t("map.locationDenied.message"),
       confirmLabel: t("common.openSettings"),
+      cancelLabel: t("common.notNow"),
     })
     if (isConfirmed) await services.host.openSettings()
   }

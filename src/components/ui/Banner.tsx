@@ -21,11 +21,14 @@ type BannerProps = {
 /** A tinted notice. With an `action`, the whole notice is its button. */
 export function Banner({ icon, hue, message, action, dismissLabel, onDismiss }: BannerProps) {
   const { t } = useTranslation()
-  const contentClasses = "min-h-11 flex-1 flex-row items-center gap-2.5 px-3.5 py-2.5"
+  const contentClasses = mergeClasses(
+    "min-h-11 flex-1 flex-row items-center gap-2.5 py-2.5 pl-3.5",
+    !onDismiss && "pr-3.5"
+  )
   const content = (
     <>
       <Icon icon={icon} color={`${hue}-label`} size={18} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-0.5">
         <Text variant="secondary" className="max-w-full text-foreground">
           {message}
         </Text>

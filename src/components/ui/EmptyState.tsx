@@ -55,11 +55,11 @@ export function EmptyState({
           </NameBadge>
         </ShrinkablePicture>
       )}
-      <Text role="heading" variant="heading" className="max-w-72 text-center">
+      <Text role="heading" variant="heading" className="max-w-[340px] text-center">
         {title}
       </Text>
       {!!message && <Text className="max-w-80 text-center text-muted-foreground">{message}</Text>}
-      {children && <View className="mt-2 w-full max-w-80 gap-2">{children}</View>}
+      {children && <View className="mt-3 w-full max-w-80 gap-2">{children}</View>}
     </ScrollView>
   )
 }

@@ -53,7 +53,7 @@ export const camera = {
   use: "Use photo",
   captureFailed: "The photo couldn’t be taken. Check your free storage and try again.",
   denied: {
-    title: "The camera is turned off for Namepeg",
+    title: "The camera is off for Namepeg",
     message: "Allow it in Settings, or choose a photo you already have.",
   },
   failed: {

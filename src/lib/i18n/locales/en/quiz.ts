@@ -11,7 +11,7 @@ export const quiz = {
     againInDays_one: "again in {{count}} day",
     againInDays_other: "again in {{count}} days",
     againAtEnd: "again at the end",
-    scheduleUnchanged: "schedule unchanged",
+    scheduleUnchanged: "same schedule",
   },
   card: {
     question: "What’s their name?",
