@@ -3,6 +3,7 @@ import { after, test } from "node:test"
 
 import { openTab, press, typeInto, waitForApp } from "./support/actions"
 import { closeBrowser, withApp } from "./support/openApp"
+import { waitForStablePage } from "./support/waitForStablePage"
 
 after(closeBrowser)
 
@@ -41,6 +42,25 @@ test("the name field has focus again after Save & add next", () =>
     await page.keyboard.type("Ben")
 
     assert.equal(await page.getByRole("textbox", { name: "Name" }).inputValue(), "Ben")
+  }))
+
+test("a series continues in the name field after Upgrade", () =>
+  withApp({}, async page => {
+    await press(page, "Add someone")
+    for (const name of ["Ana", "Ben", "Chloé"]) {
+      await typeInto(page, "Name", name)
+      await press(page, "Save & add next")
+      await page.getByText(`Saved ${name}`).waitFor()
+    }
+    await typeInto(page, "Name", "Dev")
+    await press(page, "Save & add next")
+    await press(page, /^Buy/)
+    await page.getByText("Saved Dev").waitFor()
+    await press(page, "Continue")
+    await waitForStablePage(page)
+    await page.keyboard.type("Emil")
+
+    assert.equal(await page.getByRole("textbox", { name: "Name" }).inputValue(), "Emil")
   }))
 
 test("the list of 5,000 people stays virtualised", () =>

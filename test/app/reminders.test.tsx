@@ -87,6 +87,18 @@ describe("the first save", () => {
     expect(notifier.pending[0]?.body.text).toBe("Time to recall someone")
   })
 
+  test("in a series asks when the sheet closes", async () => {
+    const { notifier } = await renderApp()
+    await press("Add someone")
+    await typeInto("Name", "Dana")
+    await press("Save & add next")
+
+    await press("Close")
+    await press("Show cues")
+
+    expect(notifier.pending).toHaveLength(3)
+  })
+
   test("offers the presets for the new person", async () => {
     const services = await renderApp(await createNotifyingServices())
     await capturePerson("Dana")

@@ -24,12 +24,18 @@ import { PlaceChip } from "./PlaceChip"
 type CaptureFieldsProps = {
   detection: PlaceDetection
   startsListening: boolean
+  correctTypedName: (text: string) => string
   onSubmit: () => void
 }
 
 const ALWAYS_VISIBLE_FIELDS = ["name", "hook", "placeLabel"]
 
-export function CaptureFields({ detection, startsListening, onSubmit }: CaptureFieldsProps) {
+export function CaptureFields({
+  detection,
+  startsListening,
+  correctTypedName,
+  onSubmit,
+}: CaptureFieldsProps) {
   const { t } = useTranslation()
   const isNarrow = useIsNarrowLayout()
   const { errors } = useFormState<CaptureValues>()
@@ -42,7 +48,11 @@ export function CaptureFields({ detection, startsListening, onSubmit }: CaptureF
 
   return (
     <>
-      <CaptureNameField startsListening={startsListening} onSubmit={onSubmit} />
+      <CaptureNameField
+        startsListening={startsListening}
+        correctTypedName={correctTypedName}
+        onSubmit={onSubmit}
+      />
       <FormTextField
         name="hook"
         label={t("fields.hook")}

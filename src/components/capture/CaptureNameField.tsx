@@ -18,9 +18,17 @@ import { useThemeColors } from "@/hooks/useThemeColors"
 import type { CaptureValues } from "@/lib/capture/form"
 import { translateFieldError } from "@/lib/i18n/translateFieldError"
 
-type CaptureNameFieldProps = { startsListening: boolean; onSubmit: () => void }
+type CaptureNameFieldProps = {
+  startsListening: boolean
+  correctTypedName: (text: string) => string
+  onSubmit: () => void
+}
 
-export function CaptureNameField({ startsListening, onSubmit }: CaptureNameFieldProps) {
+export function CaptureNameField({
+  startsListening,
+  correctTypedName,
+  onSubmit,
+}: CaptureNameFieldProps) {
   const { t } = useTranslation()
   const { haptics } = useServices()
   const colors = useThemeColors()
@@ -42,7 +50,7 @@ export function CaptureNameField({ startsListening, onSubmit }: CaptureNameField
 
   function handleChangeText(text: string) {
     cancel()
-    onChange(text)
+    onChange(correctTypedName(text))
   }
 
   return (
