@@ -7,7 +7,7 @@ jest.mock("expo-location", () => ({
   getCurrentPositionAsync: jest.fn(async () => ({
     coords: { latitude: 1, longitude: 2, accuracy: 3 },
   })),
-  getForegroundPermissionsAsync: async () => ({ status: "undetermined" }),
+  getForegroundPermissionsAsync: jest.fn(async () => ({ status: "undetermined" })),
   getLastKnownPositionAsync: jest.fn(async () => null),
   requestForegroundPermissionsAsync: jest.fn(async () => ({ status: "denied" })),
 }))
@@ -32,4 +32,14 @@ test("limits the age of the last known position", async () => {
 
 test("asks only for the while-in-use permission", async () => {
   expect(await provider.requestPermission()).toBe("denied")
+})
+
+test.each([
+  [{ status: "denied", canAskAgain: true }, "undetermined"],
+  [{ status: "denied", canAskAgain: false }, "denied"],
+  [{ status: "granted", canAskAgain: true }, "granted"],
+])("the permission %j is %s", async (response, expected) => {
+  Location.getForegroundPermissionsAsync.mockResolvedValueOnce(response)
+
+  expect(await provider.getPermission()).toBe(expected)
 })

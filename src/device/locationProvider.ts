@@ -10,7 +10,11 @@ function toPosition({ coords }: Location.LocationObject): Position {
 
 export function createLocationProvider(): LocationProvider {
   return {
-    getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
+    async getPermission() {
+      const { status, canAskAgain } = await Location.getForegroundPermissionsAsync()
+      // Android reports "denied" once an "Only this time" grant has expired.
+      return status === "denied" && canAskAgain ? "undetermined" : status
+    },
     requestPermission: () =>
       ensurePermission(
         Location.getForegroundPermissionsAsync,
