@@ -1,7 +1,7 @@
 import type { Person, Records } from "@/lib/records/types"
 
 /** Among this many cards with the same front, Hint and elimination still identify a person. */
-export const MAX_IDENTICAL_CARD_COUNT = 5
+const MAX_IDENTICAL_CARD_COUNT = 5
 
 export function hasCue({ hook, note, photoUri, sketchUri }: Person) {
   return !!(hook ?? note ?? photoUri ?? sketchUri)
