@@ -164,6 +164,14 @@ describe("iOS app", () => {
     )
   })
 
+  it("writes a source map in a release build, so the bytecode has no debug information", () => {
+    const configurations = getTarget(xcodeProject, "Namepeg").props.buildConfigurationList.props
+    const release = configurations.buildConfigurations.find(({ props }) => props.name === "Release")
+    expect(release?.props.buildSettings).toMatchObject({
+      SOURCEMAP_FILE: "$(PROJECT_DIR)/main.jsbundle.map",
+    })
+  })
+
   it("derives the build number from the package version", () => {
     const digits = version.replace(/\.(\d+)/g, (_, part: string) => part.padStart(2, "0"))
     expect(infoPlist.CFBundleVersion).toBe(String(Number(digits)))
