@@ -31,7 +31,8 @@ export function DatePicker(props: DatePickerProps) {
       display="compact"
       // A locale on the time picker would override the system's 12- or 24-hour setting.
       locale={props.mode === "date" ? props.language : undefined}
-      aria-label={props.label}
+      // Only `View` translates `aria-label`, and this is a native component of its own.
+      accessibilityLabel={props.label}
     />
   )
 }
