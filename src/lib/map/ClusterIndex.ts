@@ -27,6 +27,7 @@ type Spot = { pins: Cluster["pins"] }
 const CLUSTER_RADIUS = 96
 /** Pins are merged on a grid of about 11 m before indexing, which is within GPS error. */
 const SPOTS_PER_DEGREE = 10_000
+const SPOTS_PER_ROW = 360 * SPOTS_PER_DEGREE + 1
 /** A map may report 14.9999 after a move to zoom 15. */
 const ZOOM_TOLERANCE = 0.01
 /** Markers within this many points of the viewport are kept, so that a short pan shows no gap. */
@@ -44,9 +45,10 @@ function listPins(entries: PersonEntry[]) {
 }
 
 function createSpotFeatures(pins: Pin[]) {
-  const features = new Map<string, PointFeature<Spot>>()
+  const features = new Map<number, PointFeature<Spot>>()
   for (const pin of pins) {
-    const key = `${Math.round(pin.lat * SPOTS_PER_DEGREE)} ${Math.round(pin.lng * SPOTS_PER_DEGREE)}`
+    const row = Math.round(pin.lat * SPOTS_PER_DEGREE)
+    const key = row * SPOTS_PER_ROW + Math.round(pin.lng * SPOTS_PER_DEGREE)
     const feature = features.get(key)
     if (feature) {
       feature.properties.pins.push(pin)
