@@ -15,8 +15,8 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps) {
         isLast && "rounded-b-card"
       )}
     >
-      {!isFirst && <View className="mx-3.5 h-px bg-border" />}
       {children}
+      {!isFirst && <View className="absolute inset-x-3.5 top-0 h-px bg-border" />}
     </View>
   )
 }
