@@ -26,8 +26,8 @@ export function SavedStep({ personIds }: { personIds: string[] }) {
   }
 
   return (
-    // The padding keeps the buttons above the Undo toast.
-    <View className="flex-1 pb-14">
+    // The padding keeps the buttons above an Undo toast of two lines.
+    <View className="flex-1 pb-[72px]">
       <StackHeader />
       <EmptyState
         icon={Users}

@@ -1,5 +1,4 @@
 import { yupResolver } from "@hookform/resolvers/yup"
-import Lightbulb from "lucide-react-native/icons/lightbulb"
 import { FormProvider, useForm, useFormState } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
@@ -42,7 +41,7 @@ export function EditHookSheet({ initialHook, onSave }: EditHookSheetProps) {
           name="hook"
           label={t("fields.hook")}
           isLabelHidden
-          icon={Lightbulb}
+          multiline
           placeholder={t("fields.hookPlaceholder")}
           autoFocus
           enterKeyHint="done"

@@ -74,7 +74,11 @@ function ToastView({ message, isError, onUndo }: ToastContent) {
     <View className="w-full max-w-md px-4">
       <View className="min-h-12 flex-row items-center rounded-control bg-foreground pl-4 pr-1">
         <Icon icon={isError ? CircleAlert : Check} color="background" size={18} strokeWidth={2.4} />
-        <Text variant="label" className="my-3 ml-3 mr-2 flex-1 text-background" numberOfLines={3}>
+        <Text
+          variant="label"
+          className="my-3 ml-3 mr-2 flex-1 text-background"
+          numberOfLines={isError ? undefined : 3}
+        >
           {message}
         </Text>
         {onUndo && (
