@@ -5,6 +5,7 @@ import { View } from "react-native"
 import { HookOffer } from "@/components/memoryHooks/HookOffer"
 import { ReminderOffer } from "@/components/reminders/ReminderOffer"
 import { IconTile } from "@/components/ui/IconTile"
+import { SpringIn } from "@/components/ui/SpringIn"
 import { Text } from "@/components/ui/Text"
 import { usePlaceLabel } from "@/hooks/usePlaceLabel"
 import { selectEntry } from "@/lib/people/entries"
@@ -20,7 +21,9 @@ export function SavedOffers({ personId }: { personId: string }) {
   return (
     <>
       <View className="flex-row items-center gap-3">
-        <IconTile icon={CircleCheck} hue="green" size={48} />
+        <SpringIn>
+          <IconTile icon={CircleCheck} hue="green" size={48} />
+        </SpringIn>
         <View className="flex-1">
           <Text role="heading" variant="heading" numberOfLines={2}>
             {t("capture.saved", { name: entry.person.name })}

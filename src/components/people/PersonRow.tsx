@@ -39,7 +39,9 @@ export function PersonRow({
       aria-label={[person.name, person.hook, placeLabel, timeText].filter(Boolean).join(", ")}
       className={mergeClasses(
         "flex-row items-center gap-3 px-3.5 py-3 active:bg-muted",
-        (isSelected || isHighlighted) && "bg-muted"
+        // Lighter than a selection, so that a blue avatar keeps its outline.
+        isHighlighted && "bg-blue-surface/60",
+        isSelected && "bg-blue-surface"
       )}
       onPress={() => onPress(person.id)}
       onLongPress={onLongPress && (() => onLongPress(person.id))}

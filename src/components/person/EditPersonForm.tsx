@@ -1,5 +1,7 @@
 import { yupResolver } from "@hookform/resolvers/yup"
 import { pick } from "es-toolkit/object/pick"
+import Lightbulb from "lucide-react-native/icons/lightbulb"
+import User from "lucide-react-native/icons/user"
 import { Controller, FormProvider, useForm, useFormState } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -57,6 +59,7 @@ export function EditPersonForm({
     <FormProvider {...form}>
       <FormHeader
         title={t("common.edit")}
+        isDirty={isDirty}
         isSubmitting={isSubmitting}
         onSave={form.handleSubmit(save)}
       />
@@ -64,12 +67,15 @@ export function EditPersonForm({
         <FormTextField
           name="name"
           label={t("fields.name")}
+          icon={User}
+          className="font-bold"
           autoCapitalize="words"
           autoCorrect={false}
         />
         <FormTextField
           name="hook"
           label={t("fields.hook")}
+          icon={Lightbulb}
           placeholder={t("fields.hookPlaceholder")}
           autoFocus={focusedField === "hook"}
         />

@@ -1,8 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import Brain from "lucide-react-native/icons/brain"
-import Ellipsis from "lucide-react-native/icons/ellipsis"
 import Pencil from "lucide-react-native/icons/pencil"
-import Trash from "lucide-react-native/icons/trash"
 import { useDeferredValue } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -10,16 +8,14 @@ import { View } from "react-native"
 import { SaveToContactsTile } from "@/components/contacts/SaveToContactsTile"
 import { MetAgainTile } from "@/components/encounters/MetAgainTile"
 import { PersonHookCard } from "@/components/memoryHooks/PersonHookCard"
-import { confirmAndDeletePeople } from "@/components/people/confirmAndDeletePeople"
 import { IconButton } from "@/components/ui/IconButton"
-import { showMenu } from "@/components/ui/overlay/showMenu"
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView"
 import { StackHeader } from "@/components/ui/StackHeader"
-import { useServices } from "@/hooks/useServices"
 import type { PersonEntry } from "@/lib/people/entries"
 import type { RootStackParamList } from "@/navigation/routes"
 
 import { ActionTile } from "./ActionTile"
+import { PersonMenuButton } from "./PersonMenuButton"
 import { PersonNotes } from "./PersonNotes"
 import { PersonSections } from "./PersonSections"
 import { PersonSummary } from "./PersonSummary"
@@ -32,7 +28,6 @@ type PersonDetailProps = {
 
 export function PersonDetail({ entry, onClose }: PersonDetailProps) {
   const { t } = useTranslation()
-  const services = useServices()
   const navigation = useNavigation()
   // The name and hook appear first, and the map and the rest follow in the next render.
   const showsSections = useDeferredValue(true, false)
@@ -47,30 +42,11 @@ export function PersonDetail({ entry, onClose }: PersonDetailProps) {
     navigation.navigate("QuizSession", { scope: { type: "people", personIds: [personId] } })
   }
 
-  function openMenu() {
-    showMenu({
-      title: person.name,
-      items: [
-        { label: t("common.edit"), icon: Pencil, onPress: openEditor },
-        {
-          label: t("common.delete"),
-          icon: Trash,
-          hue: "red",
-          onPress: () => confirmAndDeletePeople(services, [person], onClose),
-        },
-      ],
-    })
-  }
-
   return (
     <>
       <StackHeader hasBackButton={!!onClose}>
         <IconButton icon={Pencil} label={t("common.edit")} onPress={openEditor} />
-        <IconButton
-          icon={Ellipsis}
-          label={t("person.actions", { name: person.name })}
-          onPress={openMenu}
-        />
+        <PersonMenuButton person={person} onEdit={openEditor} onDeleted={onClose} />
       </StackHeader>
       <ScreenScrollView>
         <PersonSummary entry={entry} />

@@ -52,6 +52,7 @@ export function EditPlaceForm({ entry: { person, place } }: { entry: PersonEntry
     <FormProvider {...form}>
       <FormHeader
         title={t("places.edit.title")}
+        isDirty={isDirty}
         isSubmitting={isSubmitting}
         onSave={form.handleSubmit(save)}
       />

@@ -20,6 +20,7 @@ const TOP_CLEARANCE = 48
 
 type SheetProps = {
   title: string
+  subtitle?: string
   isTitleHidden?: boolean
   /** Stays visible above the keyboard while the content scrolls. */
   footer?: ReactNode
@@ -29,7 +30,14 @@ type SheetProps = {
 }
 
 /** A bottom sheet as tall as its content. Show it with `openOverlay`. */
-export function Sheet({ title, isTitleHidden, footer, hasUnsavedChanges, children }: SheetProps) {
+export function Sheet({
+  title,
+  subtitle,
+  isTitleHidden,
+  footer,
+  hasUnsavedChanges,
+  children,
+}: SheetProps) {
   const { id, close, isClosing } = useOverlay()
   const sheetRef = useRef<BottomSheet>(null)
   const window = useWindowDimensions()
@@ -93,6 +101,11 @@ export function Sheet({ title, isTitleHidden, footer, hasUnsavedChanges, childre
                     {title}
                   </Text>
                 )}
+                {!!subtitle && (
+                  <Text variant="secondary" className="-mt-2.5 px-1">
+                    {subtitle}
+                  </Text>
+                )}
                 {children}
               </View>
             </ScrollView>
@@ -112,7 +125,7 @@ function SheetBackground() {
 function SheetHandle() {
   return (
     <View className="h-7 items-center pt-2.5">
-      <View className="h-[5px] w-10 rounded-full bg-muted" />
+      <View className="h-[5px] w-10 rounded-full bg-muted-foreground/30" />
     </View>
   )
 }

@@ -20,18 +20,18 @@ export type MenuItem = {
   onPress: () => void
 }
 
-type MenuProps = { title: string; items: MenuItem[] }
+type MenuProps = { title: string; subtitle?: string; items: MenuItem[] }
 
 /** A sheet of actions or choices. It closes when one is pressed. */
 export function showMenu(menu: MenuProps) {
   openOverlay(<MenuSheet {...menu} />)
 }
 
-function MenuSheet({ title, items }: MenuProps) {
+function MenuSheet({ title, subtitle, items }: MenuProps) {
   const { close } = useOverlay()
   const isChoice = items.some(item => item.isChecked !== undefined)
   return (
-    <Sheet title={title}>
+    <Sheet title={title} subtitle={subtitle}>
       <View role={isChoice ? "radiogroup" : "menu"} aria-label={title} className="-mx-2.5">
         <ListSection>
           {items.map(({ onPress, ...item }, index) => (

@@ -1,6 +1,7 @@
 export const people = {
   searchPlaceholder: "Name, Ort oder Stichwort",
   similarNames: "Ähnliche Namen",
+  moreBySearch: "{{hiddenCount}} mehr über die Suche",
   empty: {
     title: "Jemanden kennengelernt?\nTippe zum Hinzufügen.",
     message: "Der Name genügt. Du brauchst kein Konto, und deine Notizen bleiben auf diesem Gerät.",
@@ -22,6 +23,8 @@ export const people = {
 
 export const person = {
   actions: "Weitere Aktionen für {{name}}",
+  added: "Angelegt: {{date}}",
+  changed: "Geändert: {{date}}",
   quizMe: "Abfragen",
   addNote: "Notiz hinzufügen",
   missing: "Diese Person steht nicht mehr in deinem Notizbuch",
@@ -34,11 +37,15 @@ export const fields = {
   place: "Ort",
   placePlaceholder: "Wo war das Treffen?",
   note: "Notiz",
+  notePlaceholder: "Worüber ihr gesprochen habt",
   pronunciation: "Aussprache",
   pronunciationPlaceholder: "Wie es klingt, z. B. schi-WAHN",
   company: "Firma",
+  companyPlaceholder: "Wo die Person arbeitet",
   role: "Position",
+  rolePlaceholder: "Was die Person macht",
   meetingContext: "Anlass des Treffens",
+  meetingContextPlaceholder: "Über wen oder wobei",
   birthday: "Geburtstag",
   birthdayDay: "Tag des Geburtstags",
   birthdayMonth: "Geburtsmonat",

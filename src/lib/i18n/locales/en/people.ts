@@ -1,6 +1,7 @@
 export const people = {
   searchPlaceholder: "Name, place or any detail",
   similarNames: "Similar names",
+  moreBySearch: "Search to find {{hiddenCount}} more",
   empty: {
     title: "Meet someone?\nTap to add them.",
     message: "A name is all it takes. No account, and your notes stay on this device.",
@@ -22,6 +23,8 @@ export const people = {
 
 export const person = {
   actions: "More actions for {{name}}",
+  added: "Added {{date}}",
+  changed: "Changed {{date}}",
   quizMe: "Quiz me",
   addNote: "Add a note",
   missing: "This person is no longer in your notebook",
@@ -34,11 +37,15 @@ export const fields = {
   place: "Place",
   placePlaceholder: "Where did you meet?",
   note: "Note",
+  notePlaceholder: "What you talked about",
   pronunciation: "Pronunciation",
   pronunciationPlaceholder: "How it sounds, like shiv-AWN",
   company: "Company",
+  companyPlaceholder: "Where they work",
   role: "Role",
+  rolePlaceholder: "What they do",
   meetingContext: "How you met",
+  meetingContextPlaceholder: "Who introduced you",
   birthday: "Birthday",
   birthdayDay: "Birthday day",
   birthdayMonth: "Birthday month",

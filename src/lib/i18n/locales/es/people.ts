@@ -1,6 +1,7 @@
 export const people = {
   searchPlaceholder: "Nombre, lugar o nota",
   similarNames: "Nombres parecidos",
+  moreBySearch: "Busca para ver {{hiddenCount}} más",
   empty: {
     title: "¿Has conocido a alguien?\nToca y añade su nombre.",
     message: "Basta con el nombre. No necesitas cuenta y tus notas se quedan en este dispositivo.",
@@ -24,6 +25,8 @@ export const people = {
 
 export const person = {
   actions: "Más acciones para {{name}}",
+  added: "Añadida: {{date}}",
+  changed: "Modificada: {{date}}",
   quizMe: "Repasar",
   addNote: "Añadir una nota",
   missing: "Esta persona ya no está en tu libreta",
@@ -36,11 +39,15 @@ export const fields = {
   place: "Lugar",
   placePlaceholder: "¿Dónde fue el encuentro?",
   note: "Nota",
+  notePlaceholder: "Temas de la conversación",
   pronunciation: "Pronunciación",
   pronunciationPlaceholder: "Cómo suena, p. ej., shi-VÓN",
   company: "Empresa",
+  companyPlaceholder: "Dónde trabaja",
   role: "Cargo",
+  rolePlaceholder: "A qué se dedica",
   meetingContext: "Cómo fue el encuentro",
+  meetingContextPlaceholder: "A través de quién",
   birthday: "Cumpleaños",
   birthdayDay: "Día del cumpleaños",
   birthdayMonth: "Mes del cumpleaños",

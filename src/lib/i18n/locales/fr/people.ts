@@ -1,6 +1,7 @@
 export const people = {
   searchPlaceholder: "Nom, lieu ou note",
   similarNames: "Noms proches",
+  moreBySearch: "{{hiddenCount}} de plus avec la recherche",
   empty: {
     title: "Une rencontre ?\nTouchez pour l’ajouter.",
     message: "Un nom suffit. Pas de compte, et vos notes restent sur cet appareil.",
@@ -24,6 +25,8 @@ export const people = {
 
 export const person = {
   actions: "Autres actions pour {{name}}",
+  added: "Ajout : {{date}}",
+  changed: "Modification : {{date}}",
   quizMe: "Me tester",
   addNote: "Ajouter une note",
   missing: "Cette personne n’est plus dans votre carnet",
@@ -36,11 +39,15 @@ export const fields = {
   place: "Lieu",
   placePlaceholder: "Où était-ce ?",
   note: "Note",
+  notePlaceholder: "De quoi vous avez parlé",
   pronunciation: "Prononciation",
   pronunciationPlaceholder: "Par exemple : chi-vône",
   company: "Entreprise",
+  companyPlaceholder: "Son lieu de travail",
   role: "Fonction",
+  rolePlaceholder: "Son métier",
   meetingContext: "Contexte de la rencontre",
+  meetingContextPlaceholder: "Par qui, à quelle occasion",
   birthday: "Anniversaire",
   birthdayDay: "Jour de l’anniversaire",
   birthdayMonth: "Mois de l’anniversaire",
