@@ -44,6 +44,21 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "follow-ups-choose-person",
+    async run(page) {
+      await openFollowUps(page)
+      await press(page, t("followUps.newTitle"))
+    },
+  },
+  {
+    name: "follow-ups-done",
+    async run(page) {
+      await openFollowUps(page)
+      await press(page, t("followUps.doneItem", { label: "Share the slides" }))
+      await press(page, t("followUps.showDone", { doneCount: 1 }))
+    },
+  },
+  {
     name: "follow-ups-snoozed",
     async run(page) {
       await openFollowUps(page)

@@ -1,6 +1,6 @@
 import { useScrollToTop } from "@react-navigation/native"
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
-import { useRef } from "react"
+import { useRef, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -11,6 +11,7 @@ import type { AgendaItem } from "@/lib/followUps/agenda"
 import { mergeClasses } from "@/lib/theme/mergeClasses"
 
 import { BirthdayRow } from "./BirthdayRow"
+import { DoneFollowUpRow } from "./DoneFollowUpRow"
 import { FollowUpRow } from "./FollowUpRow"
 
 /** The bottom padding lets the last row scroll clear of the Undo toast. */
@@ -20,10 +21,10 @@ const POSITION_MAINTENANCE = { disabled: true }
 
 function getItemKey(item: AgendaItem) {
   if (item.type === "heading") return `heading:${item.section}`
-  return item.type === "followUp" ? item.followUp.id : `birthday:${item.birthday.person.id}`
+  return item.type === "birthday" ? `birthday:${item.birthday.person.id}` : item.followUp.id
 }
 
-export function AgendaList({ items }: { items: AgendaItem[] }) {
+export function AgendaList({ items, footer }: { items: AgendaItem[]; footer: ReactNode }) {
   const { t } = useTranslation()
   const listRef = useRef<FlashListRef<AgendaItem>>(null)
   const { pointerEvents, startGuard } = useDoubleTapGuard()
@@ -46,10 +47,12 @@ export function AgendaList({ items }: { items: AgendaItem[] }) {
         isFirst={items[index - 1]?.type !== item.type}
         isLast={items[index + 1]?.type !== item.type}
       >
-        {item.type === "followUp" ? (
+        {item.type === "followUp" && (
           <FollowUpRow followUp={item.followUp} section={item.section} onSnooze={startGuard} />
-        ) : (
-          <BirthdayRow birthday={item.birthday} />
+        )}
+        {item.type === "birthday" && <BirthdayRow birthday={item.birthday} />}
+        {item.type === "doneFollowUp" && (
+          <DoneFollowUpRow followUp={item.followUp} onRemove={startGuard} />
         )}
       </CardSegment>
     )
@@ -63,6 +66,7 @@ export function AgendaList({ items }: { items: AgendaItem[] }) {
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={item => item.type}
+        ListFooterComponent={<View className="pt-3">{footer}</View>}
         contentContainerStyle={CONTENT_STYLE}
         maintainVisibleContentPosition={POSITION_MAINTENANCE}
       />

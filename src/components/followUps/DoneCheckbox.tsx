@@ -1,10 +1,11 @@
 import { delay } from "es-toolkit/promise/delay"
-import Check from "lucide-react-native/icons/check"
 import { useState } from "react"
 import { Pressable, View } from "react-native"
 
-import { Icon } from "@/components/ui/Icon"
+import { SpringIn } from "@/components/ui/SpringIn"
 import { mergeClasses } from "@/lib/theme/mergeClasses"
+
+import { CheckCircle } from "./CheckCircle"
 
 /** The row stays this long, so that a double tap does not complete the row that moves up. */
 const CHECKED_DURATION_MS = 300
@@ -29,15 +30,18 @@ export function DoneCheckbox({ label, isOverdue, onDone }: DoneCheckboxProps) {
       className="size-11 items-center justify-center active:opacity-60"
       onPress={() => void handlePress()}
     >
-      <View
-        className={mergeClasses(
-          "size-[26px] items-center justify-center rounded-full border-2",
-          isOverdue ? "border-red-label" : "border-muted-foreground",
-          isChecked && "border-green-fill bg-green-fill"
-        )}
-      >
-        {isChecked && <Icon icon={Check} color="on-fill" size={16} strokeWidth={3} />}
-      </View>
+      {isChecked ? (
+        <SpringIn>
+          <CheckCircle />
+        </SpringIn>
+      ) : (
+        <View
+          className={mergeClasses(
+            "size-[26px] rounded-full border-2",
+            isOverdue ? "border-red-label" : "border-muted-foreground"
+          )}
+        />
+      )}
     </Pressable>
   )
 }

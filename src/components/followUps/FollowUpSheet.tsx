@@ -26,6 +26,7 @@ import {
   type DueTime,
 } from "@/lib/followUps/dueTimes"
 import { followUpSchema } from "@/lib/followUps/schema"
+import { useRecordStore } from "@/lib/records/store"
 import type { FollowUp } from "@/lib/records/types"
 import type { Services } from "@/services"
 
@@ -56,6 +57,7 @@ function FollowUpSheet({ personId, followUp }: FollowUpSheetProps) {
   const { close } = useOverlay()
   const { formatTime } = useDateFormat()
   const notificationStatus = useNotificationStatus()
+  const personName = useRecordStore(records => records.people.get(personId)?.name)
   const [initialFields] = useState(() => followUp ?? createInitialFields(services, personId))
   const form = useForm({ resolver: yupResolver(formSchema), defaultValues: initialFields })
   const { isDirty, errors } = useFormState({ control: form.control })
@@ -94,6 +96,7 @@ function FollowUpSheet({ personId, followUp }: FollowUpSheetProps) {
   return (
     <Sheet
       title={t(followUp ? "followUps.editTitle" : "followUps.newTitle")}
+      subtitle={personName}
       hasUnsavedChanges={isDirty}
       footer={footer}
     >

@@ -6,6 +6,7 @@ import { useServices } from "@/hooks/useServices"
 import {
   completeFollowUp,
   deleteFollowUp,
+  reopenFollowUp,
   restoreFollowUp,
   snoozeFollowUp,
 } from "@/lib/followUps/actions"
@@ -37,6 +38,11 @@ export function useFollowUpActions() {
     offerUndo(t("followUps.snoozed", { label, time }), change.previous)
   }
 
+  async function reopen(followUp: FollowUp) {
+    await reopenFollowUp(services, followUp)
+    offerUndo(t("followUps.reopened", { label: followUp.label }), followUp)
+  }
+
   async function remove(followUp: FollowUp) {
     await deleteFollowUp(services, followUp.id)
     offerUndo(t("followUps.deleted", { label: followUp.label }), followUp)
@@ -45,6 +51,7 @@ export function useFollowUpActions() {
   return {
     markDone: (followUp: FollowUp) => reportFailure(complete(followUp)),
     snoozeOneDay: (followUp: FollowUp) => reportFailure(snooze(followUp)),
+    reopen: (followUp: FollowUp) => reportFailure(reopen(followUp)),
     deleteWithUndo: (followUp: FollowUp) => reportFailure(remove(followUp)),
   }
 }

@@ -65,6 +65,11 @@ export function deleteFollowUp(services: Services, id: string) {
   return writeRecords(services, writer => writer.remove("followUps", [id]))
 }
 
+/** Returns a done follow-up to the open ones, with its due time unchanged. */
+export function reopenFollowUp(services: Services, followUp: FollowUp) {
+  return restoreFollowUp(services, { ...followUp, state: "pending" })
+}
+
 /** Undoes Done, Snooze or Delete. Does nothing when the person has been deleted since. */
 export function restoreFollowUp(services: Services, previous: FollowUp) {
   return writeRecords(services, async writer => {

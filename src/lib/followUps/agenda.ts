@@ -15,9 +15,10 @@ const DUE_SECTIONS = ["overdue", "today", "upcoming"] as const
 export type DueSection = (typeof DUE_SECTIONS)[number]
 
 export type AgendaItem =
-  | { type: "heading"; section: DueSection | "birthdays" }
+  | { type: "heading"; section: DueSection | "birthdays" | "done" }
   | { type: "followUp"; section: DueSection; followUp: FollowUp }
   | { type: "birthday"; birthday: Birthday }
+  | { type: "doneFollowUp"; followUp: FollowUp }
 
 const BIRTHDAY_WINDOW_DAYS = 30
 
@@ -31,6 +32,17 @@ const sortOpenFollowUps = memoizeOne((followUps: Records["followUps"]) =>
 /** Every follow-up that is not done, soonest first. */
 export function selectOpenFollowUps({ followUps }: Pick<Records, "followUps">) {
   return sortOpenFollowUps(followUps)
+}
+
+const sortDoneFollowUps = memoizeOne((followUps: Records["followUps"]) =>
+  [...followUps.values()]
+    .filter(followUp => followUp.state === "done")
+    .sort((first, second) => second.updatedAt - first.updatedAt)
+)
+
+/** Every follow-up that is done, most recently completed first. */
+export function selectDoneFollowUps({ followUps }: Pick<Records, "followUps">) {
+  return sortDoneFollowUps(followUps)
 }
 
 function getDueSection(followUp: FollowUp, now: number): DueSection {
@@ -75,4 +87,13 @@ export function buildAgenda(openFollowUps: FollowUp[], people: Records["people"]
   if (birthdays.length > 0) items.push({ type: "heading", section: "birthdays" })
   for (const birthday of birthdays) items.push({ type: "birthday", birthday })
   return items
+}
+
+/** The rows that follow `buildAgenda`'s when the user asks for the done follow-ups. */
+export function buildDoneSection(doneFollowUps: FollowUp[]): AgendaItem[] {
+  if (doneFollowUps.length === 0) return []
+  return [
+    { type: "heading", section: "done" },
+    ...doneFollowUps.map(followUp => ({ type: "doneFollowUp" as const, followUp })),
+  ]
 }
