@@ -14,6 +14,8 @@ import { openFolderNameSheet } from "./FolderNameSheet"
 
 const MIN_COLUMN_WIDTH = 155
 const MAX_COLUMN_COUNT = 3
+/** As many rows of cards as a tall phone shows. */
+const INITIAL_ROW_COUNT = 4
 /** With the 6 points of padding on each side of a cell, this gives the screen's 16. */
 const CONTENT_STYLE = { paddingHorizontal: 10, paddingBottom: 8 }
 
@@ -50,6 +52,7 @@ export function FolderGrid({
       // FlatList cannot change numColumns while mounted.
       key={columnCount}
       {...SHORT_LIST_PROPS}
+      initialNumToRender={INITIAL_ROW_COUNT}
       contentContainerStyle={CONTENT_STYLE}
       data={items}
       numColumns={columnCount}
