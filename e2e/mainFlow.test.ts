@@ -1,7 +1,7 @@
 import assert from "node:assert/strict"
 import { after, test } from "node:test"
 
-import { openTab, press, typeInto, waitForApp } from "./support/actions"
+import { loadSamples, openPerson, openTab, press, typeInto, waitForApp } from "./support/actions"
 import { closeBrowser, withApp } from "./support/openApp"
 import { waitForStablePage } from "./support/waitForStablePage"
 
@@ -61,6 +61,17 @@ test("a series continues in the name field after Upgrade", () =>
     await page.keyboard.type("Emil")
 
     assert.equal(await page.getByRole("textbox", { name: "Name" }).inputValue(), "Emil")
+  }))
+
+test("a person's name moves into the header when it scrolls away", () =>
+  withApp({ width: 320, height: 568 }, async page => {
+    await loadSamples(page)
+    await openPerson(page, "Dana Whitfield")
+    await page.getByRole("button", { name: "Add a note" }).scrollIntoViewIfNeeded()
+    await waitForStablePage(page)
+
+    const box = await page.getByRole("heading", { name: "Dana Whitfield" }).first().boundingBox()
+    assert.ok(box && box.y > 0, `heading box is ${JSON.stringify(box)}`)
   }))
 
 test("the list of 5,000 people stays virtualised", () =>

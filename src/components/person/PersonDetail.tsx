@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import Brain from "lucide-react-native/icons/brain"
 import Pencil from "lucide-react-native/icons/pencil"
-import { useDeferredValue } from "react"
+import { useDeferredValue, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -20,6 +20,9 @@ import { PersonNotes } from "./PersonNotes"
 import { PersonSections } from "./PersonSections"
 import { PersonSummary } from "./PersonSummary"
 
+/** Past this scroll offset, the name in `PersonSummary` is under the header. */
+const NAME_HIDDEN_OFFSET = 48
+
 type PersonDetailProps = {
   entry: PersonEntry
   /** Absent in the pane beside the list. */
@@ -31,6 +34,7 @@ export function PersonDetail({ entry, onClose }: PersonDetailProps) {
   const navigation = useNavigation()
   // The name and hook appear first, and the map and the rest follow in the next render.
   const showsSections = useDeferredValue(true, false)
+  const [isNameHidden, setIsNameHidden] = useState(false)
   const { person } = entry
   const personId = person.id
 
@@ -44,11 +48,19 @@ export function PersonDetail({ entry, onClose }: PersonDetailProps) {
 
   return (
     <>
-      <StackHeader hasBackButton={!!onClose}>
+      <StackHeader
+        title={isNameHidden ? person.name : undefined}
+        isTitleCompact
+        hasBackButton={!!onClose}
+      >
         <IconButton icon={Pencil} label={t("common.edit")} onPress={openEditor} />
         <PersonMenuButton person={person} onEdit={openEditor} onDeleted={onClose} />
       </StackHeader>
-      <ScreenScrollView>
+      <ScreenScrollView
+        onScroll={({ nativeEvent }) =>
+          setIsNameHidden(nativeEvent.contentOffset.y > NAME_HIDDEN_OFFSET)
+        }
+      >
         <PersonSummary entry={entry} />
         <PersonHookCard entry={entry} />
         <View className="flex-row gap-2">

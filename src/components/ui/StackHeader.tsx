@@ -7,10 +7,21 @@ import { View } from "react-native"
 import { IconButton } from "./IconButton"
 import { Text } from "./Text"
 
-type StackHeaderProps = { title?: string; hasBackButton?: boolean; children?: ReactNode }
+type StackHeaderProps = {
+  title?: string
+  /** One smaller line, for a title that repeats a heading which has scrolled away. */
+  isTitleCompact?: boolean
+  hasBackButton?: boolean
+  children?: ReactNode
+}
 
 /** The header of a pushed screen, with `children` as its actions. */
-export function StackHeader({ title, hasBackButton = true, children }: StackHeaderProps) {
+export function StackHeader({
+  title,
+  isTitleCompact,
+  hasBackButton = true,
+  children,
+}: StackHeaderProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
@@ -24,7 +35,12 @@ export function StackHeader({ title, hasBackButton = true, children }: StackHead
       )}
       <View className="flex-1">
         {!!title && (
-          <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text
+            role="heading"
+            variant={isTitleCompact ? "name" : "heading"}
+            numberOfLines={isTitleCompact ? 1 : 2}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </Text>
         )}
