@@ -282,3 +282,22 @@ test("a follow-up without a time notifies at 09:00 after a change of time zone",
     { at: toTimestamp("2027-01-20T09:00") },
   ])
 })
+
+test.each([
+  ["Asia/Tokyo", "America/New_York"],
+  ["America/Los_Angeles", "Asia/Tokyo"],
+])("an overdue follow-up from %s, snoozed in %s, is due tomorrow at 09:00", async (from, to) => {
+  setTimeZone(from)
+  const dueAt = toTimestamp("2027-01-10T09:00")
+  setTimeZone(to)
+  jest.setSystemTime(toTimestamp("2027-01-13T07:00"))
+  const services = await renderWithFollowUps({ dueAt })
+  await openTab("Follow-ups")
+
+  await press(`Snooze: ${LABEL}`)
+  await leaveAndReturn(services)
+
+  expect(await listStored(services, "followUps")).toMatchObject([
+    { dueAt: toTimestamp("2027-01-14T09:00") },
+  ])
+})

@@ -10,7 +10,13 @@ import { ListSection } from "@/components/ui/ListSection"
 import { useDateFormat } from "@/hooks/useDateFormat"
 import { useNow } from "@/hooks/useNow"
 import { useServices } from "@/hooks/useServices"
-import { getDefaultDueAt, moveToDay, suggestDueAt, type DueTime } from "@/lib/followUps/dueTimes"
+import {
+  getDefaultDueAt,
+  moveToDay,
+  normalizeDueTime,
+  suggestDueAt,
+  type DueTime,
+} from "@/lib/followUps/dueTimes"
 import { useNotificationPermissionStore } from "@/lib/reminders/permission"
 import { countCalendarDays } from "@/lib/time/dateFormat"
 
@@ -30,7 +36,7 @@ export function DueTimeFields({ value: { dueAt, hasTime }, onChange }: DueTimeFi
   const mayArriveLate = useNotificationPermissionStore(
     state => state.status === "granted" && !state.canScheduleExactly
   )
-  const setDueAt = (nextDueAt: number) => onChange({ dueAt: nextDueAt, hasTime })
+  const setDueAt = (nextDueAt: number) => onChange(normalizeDueTime({ dueAt: nextDueAt, hasTime }))
 
   function toggleTime() {
     const nextDueAt = hasTime ? getDefaultDueAt(dueAt) : suggestDueAt(dueAt, clock.getNow())

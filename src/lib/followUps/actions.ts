@@ -4,7 +4,7 @@ import { useRecordStore } from "@/lib/records/store"
 import type { FollowUp } from "@/lib/records/types"
 import type { Services } from "@/services"
 
-import { getLocalDueAt, getSnoozedDueAt } from "./dueTimes"
+import { getLocalDueAt, getSnoozedDueAt, normalizeDueTime } from "./dueTimes"
 import { followUpSchema } from "./schema"
 
 export type FollowUpFields = Omit<FollowUp, "state" | "updatedAt">
@@ -41,9 +41,9 @@ export function completeFollowUp(services: Services, id: string) {
 }
 
 export function snoozeFollowUp(services: Services, id: string) {
-  return updateOpenFollowUp(services, id, ({ dueAt }, now) => ({
+  return updateOpenFollowUp(services, id, ({ dueAt, hasTime }, now) => ({
     state: "snoozed",
-    dueAt: getSnoozedDueAt(dueAt, now),
+    ...normalizeDueTime({ dueAt: getSnoozedDueAt(dueAt, now), hasTime }),
   }))
 }
 

@@ -42,6 +42,11 @@ export function moveToDay(dueAt: number, origin: number, dayCount: number) {
     .startOf("minute")
 }
 
+/** Sets a follow-up without a time to 09:00, which one saved in another time zone may not be at. */
+export function normalizeDueTime({ dueAt, hasTime }: DueTime): DueTime {
+  return { dueAt: hasTime ? dueAt : getDefaultDueAt(dueAt), hasTime }
+}
+
 export function getSnoozedDueAt(dueAt: number, now: number) {
   return moveToDay(dueAt, Math.max(dueAt, now), 1)
 }
