@@ -48,7 +48,7 @@ describe("a quiz of a pasted class without hooks", () => {
     await press("Quiz me now")
   }
 
-  test("asks for cues instead of dealing identical cards", async () => {
+  test("asks for cues instead of showing identical cards", async () => {
     await openClassQuiz()
 
     expect(screen.getByText("6 people need a cue")).toBeOnTheScreen()
@@ -62,7 +62,7 @@ describe("a quiz of a pasted class without hooks", () => {
     expect(screen.getByText("Ana")).toBeOnTheScreen()
   })
 
-  test("deals the cards on request", async () => {
+  test("shows the cards on request", async () => {
     await openClassQuiz()
     await press("Quiz me anyway")
 
@@ -85,7 +85,7 @@ test("people are saved with their hooks into the chosen folder", async () => {
   ])
 })
 
-test("one summary counts the duplicates and invalid lines", async () => {
+test("the preview counts duplicates and invalid lines separately", async () => {
   await previewList(`sam\nAna\nAna\n${"x".repeat(81)}`)
 
   expect(screen.getByText(/^2 duplicates will be added/)).toBeOnTheScreen()

@@ -81,6 +81,8 @@ describe("a list on one line", () => {
     ["Ana Costa, Ben Okoro, Jr., Cleo", ["Ana Costa", "Ben Okoro, Jr.", "Cleo"]],
     ['"Costa, Ana" <ana@example.com>, Ben <ben@example.com>', ["Costa, Ana", "Ben"]],
     ["森田葵、佐藤健、鈴木花", ["森田葵", "佐藤健", "鈴木花"]],
+    ["森田葵、佐藤健", ["森田葵", "佐藤健"]],
+    ["Ana - tall, Ben - beard and glasses", ["Ana", "Ben"]],
   ])("%j is split into %j", (text, names) => {
     expect(parseNameList(text).map(person => person.name)).toEqual(names)
   })

@@ -113,7 +113,7 @@ export function parseNameList(text: string): ListedPerson[] {
   return header?.hasColumns ? parseTable(personLines, header.nameIndexes) : parseLines(personLines)
 }
 
-/** The inverse of `parseNameList`. */
+/** One line for each person, in the format that `parseNameList` reads as columns. */
 export function formatNameList(people: ListedPerson[]) {
   return people.map(({ name, hook }) => (hook ? `${name}\t${hook}` : name)).join("\n")
 }

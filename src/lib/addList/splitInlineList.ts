@@ -14,10 +14,15 @@ function trimItems(items: string[]) {
 function splitAtCommas(line: string) {
   const items = trimItems(line.match(COMMA_ITEM_PATTERN) ?? [])
   if (items.length < 2) return [line]
-  const lastItems = trimItems(items.pop()?.split(CONJUNCTION_PATTERN) ?? [])
+  const lastItem = items.pop() ?? ""
+  // In "Ben - beard and glasses", the conjunction is part of the hook.
+  const lastItems = HOOK_SEPARATOR_PATTERN.test(lastItem)
+    ? [lastItem]
+    : trimItems(lastItem.split(CONJUNCTION_PATTERN))
   const names = [...items, ...lastItems]
   // "Costa, Ana" is one person, and "Ana Costa, Ben Okoro" is two.
-  const isInvertedName = names.length === 2 && names.some(name => !name.includes(" "))
+  const isInvertedName =
+    line.includes(",") && names.length === 2 && names.some(name => !name.includes(" "))
   return isInvertedName ? [line] : names
 }
 
