@@ -1,6 +1,6 @@
 import { useDeferredValue, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { Keyboard, View } from "react-native"
 import { KeyboardStickyView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
@@ -35,6 +35,8 @@ export function FolderMemberPicker({ folder, candidates, selection }: FolderMemb
   const { selectedPeople, stop } = selection
 
   async function addSelectedPeople() {
+    // A toast sits above the keyboard, where it would cover the button.
+    Keyboard.dismiss()
     if (await addPeopleToFolder(services, folder, selectedPeople)) stop()
   }
 
