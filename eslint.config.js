@@ -160,7 +160,15 @@ module.exports = defineConfig([
       ],
       "no-restricted-imports": [
         "error",
-        { paths: [...LUCIDE_ROOT_IMPORTS, { name: "expo/fetch", message: NETWORK_MESSAGE }] },
+        {
+          paths: [...LUCIDE_ROOT_IMPORTS, { name: "expo/fetch", message: NETWORK_MESSAGE }],
+          patterns: [
+            {
+              regex: "^es-toolkit(/[a-z]+)?$",
+              message: "Import es-toolkit/<category>/<function>. Metro bundles a whole category.",
+            },
+          ],
+        },
       ],
       "no-restricted-properties": [
         "error",

@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native"
-import { omit } from "es-toolkit/object"
+import { omit } from "es-toolkit/object/omit"
 import { useCallback, useId, useState } from "react"
 import type { LayoutChangeEvent } from "react-native"
 import { create } from "zustand"
