@@ -74,6 +74,23 @@ test("a person's name moves into the header when it scrolls away", () =>
     assert.ok(box && box.y > 0, `heading box is ${JSON.stringify(box)}`)
   }))
 
+test("on a small phone, the notification banner leaves Show name above the tab bar", () =>
+  withApp({ width: 320, height: 568 }, async page => {
+    await loadSamples(page)
+    await page.evaluate(() => {
+      const { notifier, appState } = window.namepeg.services
+      notifier.permission.status = "denied"
+      appState.setStatus("active")
+    })
+    await openTab(page, "Quiz")
+    await page.getByRole("button", { name: "Open Settings" }).waitFor()
+
+    const buttonBox = await page.getByRole("button", { name: "Show name" }).boundingBox()
+    const tabBarBox = await page.getByRole("tablist").boundingBox()
+    assert.ok(buttonBox && tabBarBox)
+    assert.ok(buttonBox.y + buttonBox.height < tabBarBox.y)
+  }))
+
 test("the list of 5,000 people stays virtualised", () =>
   withApp({}, async page => {
     await waitForApp(page)

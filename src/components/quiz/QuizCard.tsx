@@ -57,7 +57,7 @@ export function QuizCard({
 
   return (
     <View className="flex-1 justify-between gap-6">
-      <View className="max-h-[640px] min-h-64 flex-1">
+      <View className="max-h-[640px] min-h-48 flex-1">
         {hasNextCard && (
           <View className="absolute inset-x-3.5 -bottom-2.5 h-16 rounded-sheet bg-card opacity-60" />
         )}

@@ -19,7 +19,7 @@ import { UndoAnswerButton } from "./UndoAnswerButton"
 import { useQuizSession, type Quiz } from "./useQuizSession"
 import { useScopeLabel } from "./useScopeLabel"
 
-/** In a shorter window the banner would hide the cues, so it waits until no card is asked. */
+/** In a shorter window the banner crowds the cues, so it leaves after the first answer. */
 const MIN_HEIGHT_FOR_BANNER_AND_CARD = 640
 
 /** On return to the tab or the app, due cards replace the summary of a quiz that has ended. */
@@ -45,7 +45,9 @@ export function QuizTab() {
   const scopeLabel = useScopeLabel(quiz)
   const hasPeople = useRecordStore(records => records.people.size > 0)
   const hasRoomForBanner =
-    useWindowDimensions().height >= MIN_HEIGHT_FOR_BANNER_AND_CARD || !quiz.entry
+    useWindowDimensions().height >= MIN_HEIGHT_FOR_BANNER_AND_CARD ||
+    !quiz.entry ||
+    quiz.session.answers.length === 0
 
   useDueCardsOnReturn(quiz)
 
